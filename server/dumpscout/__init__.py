@@ -1,0 +1,5 @@
+"""The DumpScout API."""
+
+from importlib.metadata import version
+
+__version__ = version("dumpscout")
