@@ -27,6 +27,10 @@ function createProject(platform) {
       `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
+    // Metro resolves an image to its density variant, and Jest does not.
+    moduleNameMapper: {
+      '^\\./((cluster|pin|user)-.+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
+    },
     clearMocks: true,
   };
 }

@@ -1,0 +1,55 @@
+import { use, useState } from 'react';
+import { Image } from 'react-native';
+
+import { getPositionAt, locateOnScreen } from './frame';
+import { FrameContext } from './FrameContext';
+
+export default function MapMarker({ lat, lon, image, label, zIndex, onPress, onDragEnd }) {
+  const frame = use(FrameContext);
+  const [drag, setDrag] = useState(null);
+  const origin = locateOnScreen(frame, { lat, lon });
+  const point = { x: origin.x + (drag?.deltaX ?? 0), y: origin.y + (drag?.deltaY ?? 0) };
+  const { source, width, height, anchor } = image;
+  const Element = label ? 'button' : 'div';
+
+  const dragProps = onDragEnd && {
+    'data-draggable': true,
+    onPointerDown({ currentTarget, pointerId, clientX, clientY }) {
+      currentTarget.setPointerCapture(pointerId);
+      setDrag({ startX: clientX, startY: clientY });
+    },
+    onPointerMove({ clientX, clientY }) {
+      if (drag) setDrag({ ...drag, deltaX: clientX - drag.startX, deltaY: clientY - drag.startY });
+    },
+    onPointerUp() {
+      if (drag?.deltaX || drag?.deltaY) onDragEnd(getPositionAt(frame, point));
+    },
+    onLostPointerCapture: () => setDrag(null),
+  };
+
+  return (
+    <Element
+      aria-label={label}
+      onClick={() => onPress?.()}
+      {...dragProps}
+      style={{
+        ...MARKER_CSS,
+        left: point.x - width * anchor.x,
+        top: point.y - height * anchor.y,
+        zIndex,
+        pointerEvents: onPress || onDragEnd ? 'auto' : 'none',
+      }}
+    >
+      <Image source={source} style={{ width, height, pointerEvents: 'none' }} />
+    </Element>
+  );
+}
+
+const MARKER_CSS = {
+  position: 'absolute',
+  padding: 0,
+  border: 0,
+  background: 'none',
+  cursor: 'pointer',
+  touchAction: 'none',
+};

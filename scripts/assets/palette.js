@@ -1,0 +1,16 @@
+// theme.js imports React Native, so Node cannot load it. A test keeps these values equal to it.
+export const colors = {
+  background: '#211D1D',
+  text: '#F8F8F8',
+  accent: '#FFB267',
+  high: '#5FD38D',
+  medium: '#FFD84D',
+  low: '#FF8073',
+  closed: '#9A9494',
+};
+
+export const sceneColors = {
+  sky: ['#12303F', '#33596A', '#6F7F80', '#D9A873'],
+  farRidge: '#655C6B',
+  nearRidge: '#474150',
+};
