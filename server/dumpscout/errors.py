@@ -35,3 +35,8 @@ def declare_errors(descriptions: Mapping[int, str]) -> dict[int | str, dict[str,
         status_code: {"model": ErrorResponse, "description": description}
         for status_code, description in descriptions.items()
     }
+
+
+# Descriptions for `declare_errors`.
+DATABASE_UNAVAILABLE = {503: "`database_unavailable`"}
+COMMON_ERRORS = {404: "`not_found`", 422: "`invalid_request`"} | DATABASE_UNAVAILABLE

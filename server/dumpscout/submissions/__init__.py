@@ -1,0 +1,1 @@
+"""What reports and confirmations have in common."""
