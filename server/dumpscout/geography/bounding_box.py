@@ -18,6 +18,15 @@ class BoundingBox:
     north: float
     east: float
 
+    def intersects(self, other: "BoundingBox") -> bool:
+        """Return whether the boxes share a point. Both must have longitudes within ±180."""
+        return (
+            self.south <= other.north
+            and other.south <= self.north
+            and self.west <= other.east
+            and other.west <= self.east
+        )
+
     def split_at_antimeridian(self) -> list["BoundingBox"]:
         """Return one or two boxes that cover the same area with longitudes within ±180."""
         parts = [
