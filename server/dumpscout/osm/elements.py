@@ -13,16 +13,23 @@ Tags = Mapping[str, str]
 
 @dataclass(frozen=True, slots=True)
 class Element:
-    """A node, way or relation with a valid position and printable tags."""
+    """A node, way or relation with a valid position and printable, non-empty tag values."""
 
     type: ElementType
     number: int
-    lat: float
-    lon: float
+    bounds: BoundingBox
+    """A box with no area when only a position is known."""
     tags: Tags
-    bounds: BoundingBox | None = None
     updated_at: datetime | None = None
 
     @property
     def id(self) -> str:
         return f"{self.type}/{self.number}"
+
+    @property
+    def lat(self) -> float:
+        return round((self.bounds.south + self.bounds.north) / 2, 7)
+
+    @property
+    def lon(self) -> float:
+        return round((self.bounds.west + self.bounds.east) / 2, 7)

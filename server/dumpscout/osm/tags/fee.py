@@ -1,0 +1,63 @@
+"""Whether dumping costs money, and how much."""
+
+import re
+from dataclasses import dataclass
+from decimal import Decimal
+
+from dumpscout.osm.elements import Tags
+from dumpscout.osm.facts import Fee
+from dumpscout.osm.tags.features import STATION, is_standalone_station
+from dumpscout.osm.tags.values import get_first, get_text
+
+NUMBER = r"(?<![\d.,-])(\d{1,4}(?:[.,]\d\d?)?)(?![.,]?\d)"
+CURRENCY = r"(?:(?:US|CA?)?\$|\b(?:USD|CAD)|(?:USD|CAD|USA|dollars?)\b)"
+PRICE = re.compile(rf"{CURRENCY} ?{NUMBER}(?: ?{CURRENCY})?|{NUMBER} ?{CURRENCY}", re.IGNORECASE)
+YES = re.compile(r"(yes|day[_ ]use)\b", re.IGNORECASE)
+NO = re.compile(r"no|none|free|donations?", re.IGNORECASE)
+
+
+@dataclass(frozen=True, slots=True)
+class DumpFee:
+    fee: Fee
+    amount: str | None = None
+
+
+def parse_fee(tags: Tags) -> DumpFee | None:
+    """Read the dump station's fee. On a facility, plain `fee` is the price of something else."""
+    prefixes = (f"{STATION}:", "") if is_standalone_station(tags) else (f"{STATION}:",)
+    return combine_fees(
+        [
+            _parse_pair(get_text(tags, f"{prefix}fee"), get_text(tags, f"{prefix}charge"))
+            for prefix in prefixes
+        ]
+    )
+
+
+def combine_fees(fees: list[DumpFee | None]) -> DumpFee | None:
+    """Return the first known fee, with a later amount if it has none."""
+    first = get_first(fees)
+    if first is None or first.fee == "no":
+        return first
+    return DumpFee("yes", get_first(fee.amount for fee in fees if fee))
+
+
+def _parse_pair(fee: str | None, charge: str | None) -> DumpFee | None:
+    # The charge of a donation is only a suggestion.
+    if fee and fee.lower().startswith("donation"):
+        return DumpFee("no")
+    return combine_fees([_parse_value(value) for value in (charge, fee) if value])
+
+
+def _parse_value(value: str) -> DumpFee | None:
+    if NO.fullmatch(value):
+        return DumpFee("no")
+    text = f"${value}" if re.fullmatch(NUMBER, value) else value
+    if PRICE.search(text):
+        amount = PRICE.sub(_format_price, text).replace(";", ", ").replace(",  ", ", ")
+        return DumpFee("no") if amount == "$0" else DumpFee("yes", amount)
+    return DumpFee("yes") if YES.match(value) else None
+
+
+def _format_price(match: re.Match[str]) -> str:
+    price = Decimal((match[1] or match[2]).replace(",", "."))
+    return f"${price:.2f}".removesuffix(".00")
