@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../theme';
+
+export default function Card({ style, ...viewProps }) {
+  return <View style={[styles.card, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,8 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { colors } from '../theme';
+
+/** A decorative icon. The surrounding control carries the accessibility label. */
+export default function Icon({ name, size = 20, color = colors.text }) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}

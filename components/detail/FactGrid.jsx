@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatFee, formatPotableWater } from '../../helpers/station';
+import { colors, spacing } from '../../theme';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+
+const MAX_HALF_WIDTH_LENGTH = 20;
+
+function FactTile({ icon, label, value }) {
+  return (
+    <Card
+      accessible
+      style={[styles.tile, value?.length > MAX_HALF_WIDTH_LENGTH && styles.wideTile]}
+    >
+      <View style={styles.labelRow}>
+        <Icon name={icon} size={16} color={colors.accent} />
+        <AppText variant="caption" color={colors.secondaryText} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      <AppText
+        variant={value ? 'bodyStrong' : 'body'}
+        color={value ? colors.text : colors.secondaryText}
+      >
+        {value ?? 'Not listed'}
+      </AppText>
+    </Card>
+  );
+}
+
+export default function FactGrid({ station, reliability }) {
+  const hoursLabel = station.isFacilityHours ? 'Campground hours' : 'Hours';
+  const reportCount = reliability.openReports.length;
+  return (
+    <View style={styles.grid}>
+      <FactTile icon="cash-outline" label="Fee" value={formatFee(station)} />
+      <FactTile icon="water-outline" label="Potable water" value={formatPotableWater(station)} />
+      <FactTile icon="time-outline" label={hoursLabel} value={station.hoursText} />
+      <FactTile
+        icon="flag-outline"
+        label="Open reports"
+        value={reportCount > 0 ? String(reportCount) : 'None'}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: spacing.xs },
+  wideTile: { width: '100%' },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flexShrink: 1 },
+});

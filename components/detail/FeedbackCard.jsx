@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { getStationReference } from '../../helpers/station';
+import { hasDuplicate } from '../../helpers/submissions';
+import { usePendingAction } from '../../hooks/usePendingAction';
+import { selectSubmissions } from '../../store/selectors';
+import { confirmStation } from '../../store/submissionThunks';
+import { colors } from '../../theme';
+import AppText from '../AppText';
+import ButtonRow from '../ButtonRow';
+import Card from '../Card';
+
+export default function FeedbackCard({ station }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const hasConfirmed = useSelector((state) =>
+    hasDuplicate(
+      selectSubmissions(state),
+      { kind: 'confirmation', stationId: station.id },
+      Date.now(),
+    ),
+  );
+  const [confirmVisit, isConfirming] = usePendingAction(() => dispatch(confirmStation(station)));
+  const openReportForm = () =>
+    navigation.navigate('ReportIssue', { station: getStationReference(station) });
+  const isConfirmed = hasConfirmed && !isConfirming;
+
+  return (
+    <Card>
+      <AppText variant="subheading" role="heading">
+        {isConfirmed ? 'You said it worked' : 'Been here today?'}
+      </AppText>
+      <AppText variant="secondary" color={colors.secondaryText}>
+        {isConfirmed
+          ? 'Thanks. You can withdraw that in My reports.'
+          : 'Your answer keeps this score honest for the next traveler.'}
+      </AppText>
+      <ButtonRow
+        actions={[
+          !isConfirmed && {
+            label: 'It worked',
+            icon: 'checkmark-circle',
+            variant: 'positive',
+            isLoading: isConfirming,
+            onPress: confirmVisit,
+          },
+          {
+            label: 'Report issue',
+            icon: 'flag-outline',
+            variant: 'secondary',
+            onPress: openReportForm,
+          },
+        ].filter(Boolean)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useLocateMe } from '../../hooks/useLocateMe';
+import { useEmptyNotice, useStatusNotice } from '../../hooks/useSearchNotices';
+import { openSystemSettings } from '../../store/linkThunks';
+import { selectHasAreaData } from '../../store/selectors';
+import { colors, floatingShadow, radii, spacing } from '../../theme';
+import AppButton from '../AppButton';
+import AppText from '../AppText';
+import Banner from '../Banner';
+
+const CONTINENT_HINT = {
+  icon: 'compass-outline',
+  message: 'Search a town to see its dump stations',
+  detail: 'Or move the map to where you’re headed.',
+};
+
+function useLocationNotice() {
+  const dispatch = useDispatch();
+  const locateMe = useLocateMe();
+  const locationStatus = useSelector((state) => state.device.locationStatus);
+  const notices = {
+    services_off: {
+      icon: 'location-outline',
+      message: 'Location is turned off on this phone',
+      detail: 'Turn it on in your phone’s settings, or search a town.',
+      actions: [{ label: 'Open settings', onPress: () => dispatch(openSystemSettings()) }],
+    },
+    timed_out: {
+      icon: 'location-outline',
+      message: 'Couldn’t find your location',
+      detail: 'Try again with a view of the sky, or search a town.',
+      actions: [{ label: 'Try again', onPress: locateMe }],
+    },
+  };
+  return notices[locationStatus] ?? null;
+}
+
+function selectProgressText(state) {
+  if (state.device.locationStatus === 'locating') return 'Finding your location…';
+  const isLoading = state.search.status === 'loading' && !selectHasAreaData(state);
+  return isLoading ? 'Finding stations…' : null;
+}
+
+/** What floats under the filters: "Search this area", progress, and the current notices. */
+export default function MapNotices({ isPanned, onSearchHere }) {
+  const progressText = useSelector(selectProgressText);
+  const hasArea = useSelector((state) => state.search.area !== null);
+  const isCleared = useSelector((state) => hasArea && state.search.status === 'idle');
+  const statusNotice = useStatusNotice();
+  const emptyNotice = useEmptyNotice();
+  const locationNotice = useLocationNotice();
+  const hint = hasArea || progressText || statusNotice ? null : CONTINENT_HINT;
+  // After a pan, the traveler has moved on from the advice about the last search.
+  const advice = isPanned ? null : (locationNotice ?? emptyNotice ?? hint);
+
+  return (
+    <View style={styles.notices}>
+      {(isPanned || isCleared) && (
+        <AppButton
+          label="Search this area"
+          icon="refresh"
+          variant="light"
+          style={styles.pill}
+          onPress={onSearchHere}
+        />
+      )}
+      {progressText && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={progressText}
+          style={[styles.pill, styles.progress]}
+        >
+          <ActivityIndicator size={18} />
+          <AppText variant="secondaryStrong" style={styles.progressText}>
+            {progressText}
+          </AppText>
+        </View>
+      )}
+      {statusNotice && <Banner {...statusNotice} style={floatingShadow} />}
+      {advice && <Banner {...advice} style={floatingShadow} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, marginHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  pill: { alignSelf: 'center', ...floatingShadow },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  progressText: { flexShrink: 1 },
+});

@@ -1,0 +1,101 @@
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { isNearCenter } from '../../helpers/area';
+import { getLonDelta, getZoom } from '../../helpers/clusters';
+import { useMapCamera } from '../../hooks/useMapCamera';
+import { useServices } from '../../hooks/useServices';
+import { searchRegion } from '../../store/searchThunks';
+import { selectPosition, selectResults } from '../../store/selectors';
+import { MAX_CONTENT_WIDTH, spacing } from '../../theme';
+import FilterChips from '../search/FilterChips';
+import SearchBar from '../search/SearchBar';
+import MapCorner from './MapCorner';
+import MapNotices from './MapNotices';
+import StationCard from './StationCard';
+import StationMarkers from './StationMarkers';
+
+// The search bar and the filter row, with their spacing.
+const TOP_CONTROLS_HEIGHT = 120;
+
+export default function StationMap({ width, selection }) {
+  const { selectedResult, cardResult, selectStation, clearSelection } = selection;
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const { MapView } = useServices();
+  const results = useSelector(selectResults);
+  const position = useSelector(selectPosition);
+  const { mapRef, initialRegion, region, isPanned, handleRegionChange, centerOn } = useMapCamera();
+  const [cardHeight, setCardHeight] = useState(0);
+  const bottomPadding = selectedResult ? cardHeight + spacing.md : 0;
+
+  const zoomToCluster = useCallback(
+    (cluster) => centerOn(cluster, getLonDelta(cluster.expansionZoom + 1, width)),
+    [centerOn, width],
+  );
+
+  // The card could cover a pin near the edge, and a station chosen in the list may be off screen.
+  const revealSelection = useEffectEvent(() => {
+    const { station } = selectedResult;
+    if (!isNearCenter(region, station)) centerOn(station, region.lonDelta);
+  });
+  const selectedStationId = selectedResult?.station.id;
+  useEffect(() => {
+    if (selectedStationId && cardHeight > 0) revealSelection();
+  }, [selectedStationId, cardHeight]);
+
+  return (
+    <View style={styles.container}>
+      <View style={[styles.topControls, { marginTop: insets.top + spacing.sm }]}>
+        <SearchBar />
+        <FilterChips />
+        <MapNotices isPanned={isPanned} onSearchHere={() => dispatch(searchRegion(region))} />
+      </View>
+      <MapView
+        ref={mapRef}
+        accessibilityLabel="Map of stations"
+        style={StyleSheet.absoluteFill}
+        initialRegion={initialRegion}
+        padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: bottomPadding }}
+        userPosition={position}
+        onRegionChange={handleRegionChange}
+        onPress={clearSelection}
+      >
+        <StationMarkers
+          results={results}
+          zoom={getZoom(region.lonDelta, width)}
+          selectedResult={selectedResult}
+          onStationPress={selectStation}
+          onClusterPress={zoomToCluster}
+        />
+      </MapView>
+      <MapCorner bottom={bottomPadding} />
+      <View style={styles.cardLayer}>
+        {cardResult && (
+          <StationCard
+            result={cardResult}
+            isOpen={selectedResult !== null}
+            onDismiss={clearSelection}
+            onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  // The controls come before the map for screen readers, and are raised above it.
+  topControls: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  cardLayer: { position: 'absolute', inset: 0, zIndex: 2, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,68 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { MAX_NOTE_LENGTH } from '../../helpers/submissions';
+import { countCharacters } from '../../helpers/text';
+import { colors, radii, spacing, typography } from '../../theme';
+import AppText from '../AppText';
+import FieldError from './FieldError';
+
+function getCounterColor(characterCount) {
+  if (characterCount > MAX_NOTE_LENGTH) return colors.destructive;
+  return characterCount === MAX_NOTE_LENGTH ? colors.accent : colors.secondaryText;
+}
+
+/** Has no `maxLength`, which would count an emoji twice and cut pasted text without a word. */
+export default function NoteField({ value, onChange, error, onFocus, onBlur }) {
+  const characterCount = countCharacters(value);
+  return (
+    <>
+      <View style={[styles.field, error && styles.invalidField]}>
+        <TextInput
+          aria-label="Note"
+          placeholder="Add a note (optional)"
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          keyboardAppearance="dark"
+          multiline
+          value={value}
+          onChangeText={onChange}
+          onFocus={onFocus}
+          onBlur={onBlur}
+          style={styles.input}
+        />
+        <View style={styles.footer}>
+          <AppText variant="caption" color={colors.secondaryText} style={styles.hint}>
+            Only moderators read notes
+          </AppText>
+          <AppText variant="caption" color={getCounterColor(characterCount)}>
+            {characterCount} / {MAX_NOTE_LENGTH}
+          </AppText>
+        </View>
+      </View>
+      <FieldError message={error} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
+  },
+  invalidField: { borderColor: colors.destructive },
+  // The height is fixed so that the whole field fits above the keyboard on a small phone.
+  input: {
+    ...typography.body,
+    height: 88,
+    padding: 0,
+    color: colors.text,
+    textAlignVertical: 'top',
+  },
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  hint: { flex: 1 },
+});

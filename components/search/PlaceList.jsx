@@ -1,0 +1,20 @@
+import { formatPlace, getCountryName } from '../../helpers/places';
+import ListRow from '../ListRow';
+import RowGroup from '../RowGroup';
+
+export default function PlaceList({ title, icon, places, onSelect }) {
+  if (places.length === 0) return null;
+  return (
+    <RowGroup title={title}>
+      {places.map((place) => (
+        <ListRow
+          key={place.id}
+          icon={icon}
+          label={formatPlace(place)}
+          value={getCountryName(place)}
+          onPress={() => onSelect(place)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { formatDistance } from '../../helpers/distance';
+import { describeResult, formatLevel } from '../../helpers/labels';
+import { formatFreshness, getTone } from '../../helpers/reliability';
+import { formatSummaryLine } from '../../helpers/station';
+import { useOpenNow } from '../../hooks/useOpenNow';
+import { selectUnits } from '../../store/selectors';
+import { colors, spacing } from '../../theme';
+import AppText from '../AppText';
+import Touchable from '../Touchable';
+import OpenNowText from './OpenNowText';
+import ScoreRing from './ScoreRing';
+import StatusBadge from './StatusBadge';
+
+/** A station at a glance, as one button: a list row, the map's card and an alternative. */
+export default function StationSummary({ result, style, onPress }) {
+  const { station, reliability, distanceMiles } = result;
+  const units = useSelector(selectUnits);
+  const openNow = useOpenNow(result);
+
+  return (
+    <Touchable
+      aria-label={describeResult(result, openNow, units)}
+      style={style}
+      contentStyle={styles.summary}
+      onPress={onPress}
+    >
+      <ScoreRing reliability={reliability} />
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
+            {station.title}
+          </AppText>
+          <AppText variant="bodyStrong" color={colors.accent}>
+            {formatDistance(distanceMiles, units)}
+          </AppText>
+        </View>
+        <AppText variant="secondary" color={colors.secondaryText}>
+          {formatSummaryLine(station)}
+        </AppText>
+        <View style={styles.statusRow}>
+          <StatusBadge reliability={reliability} openNow={openNow} />
+          <AppText variant="caption" color={colors[getTone(reliability)]} style={styles.level}>
+            {formatLevel(reliability)}
+          </AppText>
+        </View>
+        <OpenNowText openNow={openNow} />
+        <AppText variant="caption" color={colors.secondaryText}>
+          {formatFreshness(reliability)}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
+  texts: { flex: 1, gap: 2 },
+  // At large text sizes, the distance wraps below the title instead of squeezing it.
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexBasis: '62%' },
+  statusRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+    marginVertical: spacing.xs,
+  },
+  level: { flexShrink: 1 },
+});
