@@ -57,8 +57,18 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   { files: ['**/*.jsx'] },
-  { files: NODE_FILES, languageOptions: { globals: globals.node } },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: NODE_FILES,
+    languageOptions: { globals: globals.node },
+    // These two protect Metro's inlining of variables, which does not apply in Node.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    files: ['test/**'],
+    languageOptions: { globals: globals.jest },
+    // fast-check's documented usage is `fc.property`, on its default export.
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
   {
     files: APP_FILES,
     rules: {

@@ -1,5 +1,5 @@
 import { PIN_PATH } from './markerArt';
-import { colors, sceneColors } from './palette';
+import { colors, sceneColors } from '../../assets/palette';
 
 const SKY_OFFSETS = [0.1, 0.5, 0.68, 0.84];
 

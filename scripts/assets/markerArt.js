@@ -1,4 +1,4 @@
-import { colors } from './palette';
+import { colors } from '../../assets/palette';
 
 // The tip is at the origin, and the head is a circle of radius 14 centered on (0, -23).
 export const PIN_PATH = 'M0 0C-1.2 0-14-12.6-14-23a14 14 0 0 1 28 0C14-12.6 1.2 0 0 0Z';

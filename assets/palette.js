@@ -1,5 +1,6 @@
-// theme.js imports React Native, so Node cannot load it. A test keeps these values equal to it.
-export const colors = {
+// The colors of theme.js that build tools need. Node cannot load theme.js, which imports React
+// Native, so a test keeps the two files equal.
+const colors = {
   background: '#211D1D',
   text: '#F8F8F8',
   accent: '#FFB267',
@@ -9,8 +10,10 @@ export const colors = {
   closed: '#9A9494',
 };
 
-export const sceneColors = {
+const sceneColors = {
   sky: ['#12303F', '#33596A', '#6F7F80', '#D9A873'],
   farRidge: '#655C6B',
   nearRidge: '#474150',
 };
+
+module.exports = { colors, sceneColors };
