@@ -12,6 +12,9 @@ from dumpscout.osm.tags.values import get_first, get_text
 NUMBER = r"(?<![\d.,-])(\d{1,4}(?:[.,]\d\d?)?)(?![.,]?\d)"
 CURRENCY = r"(?:(?:US|CA?)?\$|\b(?:USD|CAD)|(?:USD|CAD|USA|dollars?)\b)"
 PRICE = re.compile(rf"{CURRENCY} ?{NUMBER}(?: ?{CURRENCY})?|{NUMBER} ?{CURRENCY}", re.IGNORECASE)
+# Numbers that are prices without a currency beside them: "10", "10/dump" and "5-10 USD".
+BARE_PRICE = re.compile(rf"^{NUMBER}(?=$|/| per )", re.IGNORECASE)
+PRICE_RANGE = re.compile(rf"^\$?{NUMBER} ?- ?(?=\d\d?\b(?!-))")
 YES = re.compile(r"(yes|day[_ ]use)\b", re.IGNORECASE)
 NO = re.compile(r"no|none|free|donations?", re.IGNORECASE)
 
@@ -51,9 +54,9 @@ def _parse_pair(fee: str | None, charge: str | None) -> DumpFee | None:
 def _parse_value(value: str) -> DumpFee | None:
     if NO.fullmatch(value):
         return DumpFee("no")
-    text = f"${value}" if re.fullmatch(NUMBER, value) else value
+    text = PRICE_RANGE.sub(r"$\1-$", BARE_PRICE.sub(r"$\1", value))
     if PRICE.search(text):
-        amount = PRICE.sub(_format_price, text).replace(";", ", ").replace(",  ", ", ")
+        amount = re.sub(" ?; ?", ", ", PRICE.sub(_format_price, text))
         return DumpFee("no") if amount == "$0" else DumpFee("yes", amount)
     return DumpFee("yes") if YES.match(value) else None
 
