@@ -59,6 +59,20 @@ export const typography = {
   secondaryStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  score: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  largeScore: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
+  tabLabel: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
+  mapCredit: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 18 },
+};
+
+// Limits on the system's text scale, for text that is large already or sits in a fixed shape.
+export const maxFontScales = {
+  title: 1.4,
+  heading: 1.5,
+  score: 1,
+  largeScore: 1,
+  tabLabel: 1.3,
+  mapCredit: 1,
 };
 
 /** Returns a `#RRGGBB` color at 14% opacity, as a background for text of that color. */

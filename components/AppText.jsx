@@ -1,7 +1,13 @@
 import { Text } from 'react-native-paper';
 
-import { colors, typography } from '../theme';
+import { colors, maxFontScales, typography } from '../theme';
 
 export default function AppText({ variant = 'body', color = colors.text, style, ...textProps }) {
-  return <Text style={[typography[variant], { color }, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      style={[typography[variant], { color }, style]}
+      {...textProps}
+    />
+  );
 }

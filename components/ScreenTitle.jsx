@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
 import AppText from './AppText';
 
-const MAX_TITLE_SCALE = 1.4;
-
 export default function ScreenTitle({ title, subtitle }) {
   return (
     <View style={styles.container}>
-      <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+      <AppText variant="title" role="heading">
         {title}
       </AppText>
       {subtitle && (

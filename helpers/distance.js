@@ -3,7 +3,7 @@ import haversineDistance from 'haversine-distance';
 const METERS_PER_MILE = 1609.344;
 const MILE_REGION_CODES = ['US', 'GB'];
 
-export const MILES_PER_DEGREE_OF_LATITUDE = 69.17;
+export const MILES_PER_DEGREE_OF_LATITUDE = 69;
 
 export function getDistanceMeters(from, to) {
   return haversineDistance([from.lon, from.lat], [to.lon, to.lat]);

@@ -67,6 +67,8 @@ export function describeSearch({ area, origin, matchCount, units }) {
 
   const count =
     matchCount > MAX_RESULT_COUNT ? `Nearest ${MAX_RESULT_COUNT} of ${matchCount}` : matchCount;
-  const originText = matchCount > 0 && `Distances from ${origin.isTraveler ? 'you' : centerName}`;
+  const isOriginStated = area.origin === 'position' && origin.isTraveler;
+  const originText =
+    matchCount > 0 && !isOriginStated && `Distances from ${origin.isTraveler ? 'you' : centerName}`;
   return joinPhrases([`${count} within ${scope}`, originText], '\n');
 }

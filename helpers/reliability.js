@@ -30,7 +30,8 @@ function getLastCheck({ checkDate, sourceUpdatedAt, confirmedOn }) {
 }
 
 function getFreshnessFactor(station, verb, band) {
-  const hasTravelerCount = verb === 'Confirmed' && station.confirmationCount > 0;
+  const hasTravelerCount =
+    verb === 'Confirmed' && band.freshness === 'fresh' && station.confirmationCount > 0;
   const subject = hasTravelerCount
     ? `${verb} by ${formatCount(station.confirmationCount, 'traveler')}`
     : verb;

@@ -32,7 +32,8 @@ function takeWithinLimit(items, getByteCount) {
 function getCompleteArea(area, stations) {
   const keptStations = takeWithinLimit(stations, getStoredByteCount);
   if (keptStations.length === stations.length && stations.length < MAX_REPLY_LENGTH) return area;
-  return { ...area, radiusMiles: getDistanceMiles(getCenter(area), keptStations.at(-1)) };
+  const farthestMiles = getDistanceMiles(getCenter(area), keptStations.at(-1));
+  return { ...area, radiusMiles: farthestMiles };
 }
 
 /** Keeps the most recently used `areas` that fit. Each station counts toward its first area. */

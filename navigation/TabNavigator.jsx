@@ -12,8 +12,6 @@ import { colors, spacing, TAB_BAR_HEIGHT } from '../theme';
 const Tab = createBottomTabNavigator();
 
 const TAB_ICONS = { Map: 'map', List: 'list', Settings: 'settings' };
-// The bar has a fixed height, as the systems' own tab bars do.
-const MAX_LABEL_SCALE = 1.3;
 
 function getTabOptions(routeName, bottomInset) {
   const icon = TAB_ICONS[routeName];
@@ -28,7 +26,7 @@ function getTabOptions(routeName, bottomInset) {
       <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
     ),
     tabBarLabel: ({ color }) => (
-      <AppText variant="caption" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+      <AppText variant="tabLabel" color={color}>
         {routeName}
       </AppText>
     ),

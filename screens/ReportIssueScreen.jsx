@@ -50,6 +50,11 @@ export default function ReportIssueScreen({ navigation, route }) {
     if (isEditingNote) scrollRef.current.scrollToEnd();
   }
 
+  // The map appears below the seven types, which is off screen on most phones.
+  function revealPinField({ nativeEvent }) {
+    scrollRef.current.scrollTo({ y: nativeEvent.layout.y - spacing.sm });
+  }
+
   const hasInput = fields.note.value.trim() !== '' || fields.proposedPosition.value !== null;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
@@ -65,7 +70,7 @@ export default function ReportIssueScreen({ navigation, route }) {
           <ScreenTitle title="What’s wrong?" subtitle={station.title} />
           <TypeField {...fields.type} />
           {fields.type.value === 'location_wrong' && (
-            <PinField station={station} {...fields.proposedPosition} />
+            <PinField station={station} {...fields.proposedPosition} onLayout={revealPinField} />
           )}
           <SeenOnField {...fields.seenOn} />
           <NoteField

@@ -50,7 +50,7 @@ export default function SettingsScreen({ navigation }) {
         </RowGroup>
         <AppText variant="caption" color={colors.secondaryText} style={styles.credits}>
           DumpScout {appVersion}
-          {'\n'}Stations and borders © OpenStreetMap contributors (ODbL)
+          {'\n'}Stations © OpenStreetMap contributors (ODbL)
           {'\n'}Towns © GeoNames (CC BY 4.0)
         </AppText>
       </ScrollView>

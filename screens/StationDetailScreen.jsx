@@ -1,12 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useCallback } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import BackBar from '../components/BackBar';
 import AboutStation from '../components/detail/AboutStation';
 import Alternative from '../components/detail/Alternative';
+import DetailBar from '../components/detail/DetailBar';
 import DetailMap from '../components/detail/DetailMap';
 import FactGrid from '../components/detail/FactGrid';
 import FeedbackCard from '../components/detail/FeedbackCard';
@@ -16,17 +16,14 @@ import StationActions from '../components/detail/StationActions';
 import StationHeading from '../components/detail/StationHeading';
 import StationNotices from '../components/detail/StationNotices';
 import EmptyState from '../components/EmptyState';
-import IconButton from '../components/IconButton';
 import PullToRefresh from '../components/PullToRefresh';
 import Screen from '../components/Screen';
 import { useRefreshOnFocus } from '../hooks/useRefreshOnFocus';
 import { refreshStation } from '../store/searchThunks';
 import { selectStationResult } from '../store/selectors';
-import { colors, floatingShadow, MAX_CONTENT_WIDTH, spacing } from '../theme';
+import { MAX_CONTENT_WIDTH, spacing } from '../theme';
 
-const STATUS_BAR_SCRIM = [colors.background, `${colors.background}00`];
-
-export default function StationDetailScreen({ navigation, route }) {
+export default function StationDetailScreen({ route }) {
   const { stationId } = route.params;
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
@@ -34,6 +31,10 @@ export default function StationDetailScreen({ navigation, route }) {
   const { status, refresh } = useRefreshOnFocus(
     useCallback(() => dispatch(refreshStation(stationId)), [dispatch, stationId]),
   );
+  const [scrollY] = useState(() => new Animated.Value(0));
+  const trackScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
+    useNativeDriver: true,
+  });
 
   if (!result) {
     return (
@@ -51,16 +52,12 @@ export default function StationDetailScreen({ navigation, route }) {
   const { station, reliability } = result;
   return (
     <View style={styles.screen}>
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        style={[
-          styles.backButton,
-          { top: insets.top + spacing.sm, left: insets.left + spacing.lg },
-        ]}
-        onPress={() => navigation.goBack()}
-      />
-      <ScrollView refreshControl={<PullToRefresh onRefresh={refresh} />}>
+      <DetailBar title={station.title} scrollY={scrollY} />
+      <Animated.ScrollView
+        refreshControl={<PullToRefresh onRefresh={refresh} progressViewOffset={insets.top} />}
+        onScroll={trackScroll}
+        scrollEventThrottle={16}
+      >
         <DetailMap station={station} reliability={reliability} />
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
           <StationHeading result={result} />
@@ -73,26 +70,13 @@ export default function StationDetailScreen({ navigation, route }) {
           <OpenReports reports={reliability.openReports} />
           <AboutStation station={station} />
         </View>
-      </ScrollView>
-      <LinearGradient
-        colors={STATUS_BAR_SCRIM}
-        locations={[0.6, 1]}
-        style={[styles.scrim, { height: insets.top }]}
-      />
+      </Animated.ScrollView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  backButton: {
-    position: 'absolute',
-    zIndex: 1,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.background,
-    ...floatingShadow,
-  },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
@@ -100,5 +84,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  scrim: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
 });

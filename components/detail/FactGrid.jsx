@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatFee, formatPotableWater } from '../../helpers/station';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -9,11 +10,9 @@ import Icon from '../Icon';
 const MAX_HALF_WIDTH_LENGTH = 20;
 
 function FactTile({ icon, label, value }) {
+  const isWide = useIsLargeText() || value?.length > MAX_HALF_WIDTH_LENGTH;
   return (
-    <Card
-      accessible
-      style={[styles.tile, value?.length > MAX_HALF_WIDTH_LENGTH && styles.wideTile]}
-    >
+    <Card accessible style={[styles.tile, isWide && styles.wideTile]}>
       <View style={styles.labelRow}>
         <Icon name={icon} size={16} color={colors.accent} />
         <AppText variant="caption" color={colors.secondaryText} style={styles.label}>
@@ -49,8 +48,8 @@ export default function FactGrid({ station, reliability }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', gap: spacing.xs },
-  wideTile: { width: '100%' },
+  tile: { flexGrow: 1, flexBasis: '45%', gap: spacing.xs },
+  wideTile: { flexBasis: '100%' },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

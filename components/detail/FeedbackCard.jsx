@@ -34,7 +34,7 @@ export default function FeedbackCard({ station }) {
       <AppText variant="secondary" color={colors.secondaryText}>
         {isConfirmed
           ? 'Thanks. You can withdraw that in My reports.'
-          : 'Your answer keeps this score honest for the next traveler.'}
+          : 'Tell the next traveler what you found.'}
       </AppText>
       <ButtonRow
         actions={[

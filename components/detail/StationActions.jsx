@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { getWebsiteUrl } from '../../helpers/links';
 import { getDialablePhone } from '../../helpers/phone';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { openDialer, openDirections, openShareSheet, openWebsite } from '../../store/linkThunks';
 import { colors, radii, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -10,11 +11,12 @@ import Icon from '../Icon';
 import Touchable from '../Touchable';
 
 function ActionTile({ icon, label, isPrimary, onPress }) {
+  const isLargeText = useIsLargeText();
   const color = isPrimary ? colors.onAccent : colors.text;
   return (
     <Touchable
       aria-label={label}
-      style={[styles.tile, isPrimary && styles.primaryTile]}
+      style={[styles.tile, isPrimary && styles.primaryTile, isLargeText && styles.halfRowTile]}
       contentStyle={styles.content}
       onPress={onPress}
     >
@@ -62,16 +64,17 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 56,
+    flexBasis: 58,
     borderRadius: radii.field + 4,
     backgroundColor: colors.surface,
   },
-  primaryTile: { flexGrow: 2, backgroundColor: colors.accent },
+  primaryTile: { flexGrow: 2, flexBasis: 78, backgroundColor: colors.accent },
+  halfRowTile: { flexGrow: 1, flexBasis: '45%' },
   content: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: spacing.sm,
+
     paddingVertical: spacing.md,
   },
 });

@@ -21,9 +21,9 @@ export default function MapCorner({ bottom }) {
         onPress={locateMe}
       />
       <AppText
-        variant="caption"
+        variant="mapCredit"
         color={colors.secondaryText}
-        maxFontSizeMultiplier={1}
+
         style={styles.credit}
       >
         © OpenStreetMap contributors
@@ -53,6 +53,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.field / 2,
     backgroundColor: colors.backdrop,
-    fontSize: 11,
   },
 });

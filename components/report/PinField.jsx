@@ -11,13 +11,16 @@ import FieldError from './FieldError';
 // A little more than the limit circle.
 const MAP_RADIUS_MILES = 1.45;
 
-export default function PinField({ station, value, onChange, error }) {
+export default function PinField({ station, value, onChange, error, onLayout }) {
   const { MapView, MapMarker } = useServices();
   const { lat, lon } = station;
   const pinPosition = value ?? station;
 
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onLayout={onLayout}>
+      <AppText variant="secondary" color={colors.secondaryText}>
+        Tap the right spot, or hold the pin and drag it. The circle shows the 2 km (1.2 mi) limit.
+      </AppText>
       <View style={[styles.frame, error && styles.invalidFrame]}>
         <MapView
           accessibilityLabel="Map for the correct location"
@@ -35,13 +38,7 @@ export default function PinField({ station, value, onChange, error }) {
           />
         </MapView>
       </View>
-      {error ? (
-        <FieldError message={error} />
-      ) : (
-        <AppText variant="secondary" color={colors.secondaryText}>
-          Tap the right spot, or hold the pin and drag it. The circle shows the 2 km (1.2 mi) limit.
-        </AppText>
-      )}
+      <FieldError message={error} />
     </View>
   );
 }
@@ -49,7 +46,7 @@ export default function PinField({ station, value, onChange, error }) {
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   frame: {
-    height: 240,
+    height: 220,
     overflow: 'hidden',
     borderRadius: radii.field,
     borderWidth: 1,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { REPORT_TYPES } from '../../helpers/submissions';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
 import { colors, getTint, radii, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -10,6 +11,7 @@ import FieldError from './FieldError';
 
 export default function TypeField({ value, onChange, error }) {
   const { haptics } = useServices();
+  const isLargeText = useIsLargeText();
 
   function selectType(type) {
     haptics.playSelection();
@@ -26,7 +28,11 @@ export default function TypeField({ value, onChange, error }) {
             role="radio"
             aria-label={label}
             aria-checked={type === value}
-            style={[styles.tile, type === value && styles.selectedTile]}
+            style={[
+              styles.tile,
+              isLargeText && styles.wideTile,
+              type === value && styles.selectedTile,
+            ]}
             contentStyle={styles.content}
             onPress={() => selectType(type)}
           >
@@ -54,14 +60,13 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '100%' },
   selectedTile: { borderColor: colors.accent, backgroundColor: getTint(colors.accent) },
   content: {
     minHeight: 56,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

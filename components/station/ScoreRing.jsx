@@ -26,9 +26,7 @@ export default function ScoreRing({ reliability, size = 52, fillPercent = reliab
           />
         )}
       </Svg>
-      <AppText variant={size > 60 ? 'heading' : 'subheading'} maxFontSizeMultiplier={1}>
-        {reliability.score}
-      </AppText>
+      <AppText variant={size > 60 ? 'largeScore' : 'score'}>{reliability.score}</AppText>
     </View>
   );
 }
