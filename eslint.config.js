@@ -34,6 +34,25 @@ const FORBIDDEN_DIRECTORIES = {
   helpers: ['services', 'navigation', 'screens', 'components', 'hooks', 'store', 'api'],
 };
 
+// Hermes lacks these, but Node and the browser preview have them, so no test would fail.
+const HERMES_MESSAGE = 'Hermes does not implement this.';
+const MISSING_INTL_NAMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+const MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'RegExp', property: 'escape' },
+  ...MISSING_INTL_NAMES.map((property) => ({ object: 'Intl', property })),
+];
+const MISSING_GLOBALS = ['crypto', 'document', 'FinalizationRegistry', 'Iterator', 'localStorage'];
+
 function restrictImports({ directories = [], packages = NATIVE_PACKAGES }) {
   const directoryPattern = {
     regex: `^(\\.\\.?/)+(${['dev', 'test', 'e2e', ...directories].join('|')})(/|$)`,
@@ -73,8 +92,22 @@ module.exports = defineConfig([
     files: APP_FILES,
     rules: {
       ...restrictImports({}),
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_PROPERTIES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
+      ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector:
+            'MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0]' +
+            '[callee.property.name=/^(entries|keys|values)$/]',
+          message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+        },
         {
           selector: 'Identifier[name="__DEV__"], BinaryExpression > Literal[value="web"]',
           message: 'App code has no development or web branch. Pass a stand-in from dev/.',

@@ -2,9 +2,12 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const phoneConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 
 // The app's source and node_modules are in the parent directory.
 config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = phoneConfig.resolver.blockList;
 
 module.exports = config;
