@@ -48,7 +48,6 @@ def _create_station_tables() -> None:
         sa.Column("title", sa.Text, nullable=False),
         sa.Column("opening_hours", sa.Text),
         sa.Column("is_facility_hours", sa.Boolean, nullable=False),
-        sa.Column("is_seasonal", sa.Boolean, nullable=False),
         sa.Column("time_zone", sa.Text, nullable=False),
         sa.Column("merged_ids", sa.ARRAY(sa.Text), nullable=False),
         sa.Column("facts_json", sa.Text, nullable=False),
