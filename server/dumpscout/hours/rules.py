@@ -19,7 +19,8 @@ YEAR = r"(?:\d{4} ?)?"
 DAY = rf"{YEAR}(?:{MONTH} (?:\d\d?(?![\d:])|{WEEKDAY}\[-?\d\])|easter)"
 DATE_RANGE = rf"{DAY}(?:-{DAY})?|{YEAR}{MONTH}(?:-{MONTH})?"
 WEEKDAY_RANGE = rf"{WEEKDAY}(?:-{WEEKDAY}|\[-?\d(?:,-?\d)*\])?|PH"
-TIME = rf"(?:\d\d:\d\d|{SOLAR_EVENT})"
+# opening-hours-py keeps a span that ends at 48:00 open past the last day of its rule.
+TIME = rf"(?:(?!48)\d\d:\d\d|{SOLAR_EVENT})"
 TIME_SPAN = rf"{TIME}(?:-{TIME})?\+?"
 
 CANONICAL_RULE = re.compile(

@@ -134,6 +134,7 @@ def test_facility_hours_give_only_their_season(local_time, expected):
         ("Jan-Dec", {}),
         ("sunrise-sunset", {}),
         ("2019 May-Sep", {}),
+        ("Jan 10 08:00-48:00", {}),
         ("09:00-17:00", {"is_facility_hours": True}),
         ("24/7", {"is_seasonal": True}),
     ],
