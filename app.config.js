@@ -2,6 +2,9 @@ const { version } = require('./package.json');
 const { colors } = require('./assets/palette');
 const { readBuildSettings } = require('./scripts/buildSettings');
 
+// Both stores need a higher number for each upload.
+const BUILD_NUMBER = 1;
+
 const LOCATION_PERMISSION_TEXT =
   'DumpScout uses your location while the app is open to find the dump stations nearest to you.';
 
@@ -56,11 +59,13 @@ module.exports = () => {
     icon: './assets/icons/icon.png',
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber: String(BUILD_NUMBER),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: applicationId,
+      versionCode: BUILD_NUMBER,
       // The stored deviceId is a credential. iOS excludes AsyncStorage from backups by default.
       allowBackup: false,
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,

@@ -1,3 +1,5 @@
+import './applyTextScale';
+
 import { registerRootComponent } from 'expo';
 
 import Preview from './Preview';

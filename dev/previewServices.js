@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createApi } from '../api/createApi';
 import { version } from '../package.json';
 import DatePicker from './DatePicker';
+import { getFakePlaces } from './fakePlaceSearch';
 import { createLinking } from './linking';
 import { createLocation, setPermission } from './location';
 import MapMarker from './map/MapMarker';
@@ -22,6 +23,7 @@ function restartApp() {
 }
 
 export function createPreviewServices(scenario) {
+  const api = createApi({ baseUrl: scenario.apiUrl });
   const linking = createLinking(scenario);
   const capturedErrors = [];
 
@@ -29,7 +31,7 @@ export function createPreviewServices(scenario) {
   window.preview = { linkRequests: linking.requests, capturedErrors, setPermission };
 
   return {
-    api: createApi({ baseUrl: scenario.apiUrl }),
+    api: scenario.places === 'fake' ? { ...api, getPlaces: getFakePlaces } : api,
     appVersion: version,
     storage: AsyncStorage,
     createId: () => crypto.randomUUID(),

@@ -29,6 +29,12 @@ function readPosition(parameters) {
   return { lat, lon };
 }
 
+function readTextScale(parameters) {
+  const value = parameters.get('textScale') ?? '1';
+  if (!(Number(value) > 0)) throw new Error(`URL parameter textScale=${value} is not above 0.`);
+  return Number(value);
+}
+
 /** Returns the stand-ins' behavior, as the page's URL parameters choose it. */
 export function readScenario({ search, hostname }) {
   const parameters = new URLSearchParams(search);
@@ -36,6 +42,7 @@ export function readScenario({ search, hostname }) {
   return {
     ...Object.fromEntries(choices),
     position: readPosition(parameters),
+    textScale: readTextScale(parameters),
     regionCode: parameters.get('region') ?? 'US',
     apiUrl: parameters.get('api') ?? `http://${hostname}:${API_PORT}`,
   };

@@ -1,16 +1,23 @@
-import { use, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { Image } from 'react-native';
 
 import { getPositionAt, locateOnScreen } from './frame';
-import { FrameContext } from './FrameContext';
+import { MapContext } from './MapContext';
 
 export default function MapMarker({ lat, lon, image, label, zIndex, onPress, onDragEnd }) {
-  const frame = use(FrameContext);
+  const { frame, setMarkers } = use(MapContext);
   const [drag, setDrag] = useState(null);
   const origin = locateOnScreen(frame, { lat, lon });
   const point = { x: origin.x + (drag?.deltaX ?? 0), y: origin.y + (drag?.deltaY ?? 0) };
   const { source, width, height, anchor } = image;
   const Element = label ? 'button' : 'div';
+
+  // The map keeps its labels clear of the markers in this list.
+  useEffect(() => {
+    const marker = { lat, lon, image };
+    setMarkers((markers) => [...markers, marker]);
+    return () => setMarkers((markers) => markers.filter((other) => other !== marker));
+  }, [lat, lon, image, setMarkers]);
 
   const dragProps = onDragEnd && {
     'data-draggable': true,

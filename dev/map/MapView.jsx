@@ -6,7 +6,7 @@ import { mapColors } from '../../services/map/mapStyle';
 import { createCameraController } from './createCameraController';
 import { drawMap } from './drawMap';
 import { getPositionAt } from './frame';
-import { FrameContext } from './FrameContext';
+import { MapContext } from './MapContext';
 import MapMarker from './MapMarker';
 
 // Like the native map, this one is ready shortly after layout, when its overlays are measured.
@@ -32,6 +32,7 @@ export default function MapView({
   const [firstRegion] = useState(initialRegion);
   const [size, setSize] = useState(null);
   const [frame, setFrame] = useState(null);
+  const [markers, setMarkers] = useState([]);
   const onMoveEnd = useEffectEvent((region, details) => onRegionChange?.(region, details));
 
   useEffect(() => {
@@ -51,8 +52,8 @@ export default function MapView({
   }, [size, top, bottom]);
 
   useEffect(() => {
-    if (frame) drawMap(canvasRef.current, frame, circle);
-  }, [frame, circle]);
+    if (frame) drawMap(canvasRef.current, frame, { circle, markers });
+  }, [frame, circle, markers]);
 
   useImperativeHandle(ref, () => ({ moveTo: (region) => controllerRef.current.moveTo(region) }));
 
@@ -78,10 +79,10 @@ export default function MapView({
       <div ref={surfaceRef} inert={!isInteractive} style={SURFACE_CSS}>
         <canvas ref={canvasRef} onClick={handleClick} style={CANVAS_CSS} />
         {frame && (
-          <FrameContext value={frame}>
+          <MapContext value={{ frame, setMarkers }}>
             {userPosition && <MapMarker {...userPosition} image={getUserDotImage()} />}
             {children}
-          </FrameContext>
+          </MapContext>
         )}
       </div>
     </View>

@@ -48,7 +48,7 @@ function drawCircle(context, frame, circle) {
 }
 
 /** Draws everything but the sea, which is the background of the canvas. */
-export function drawMap(canvas, frame, circle) {
+export function drawMap(canvas, frame, { circle, markers }) {
   canvas.width = frame.width * devicePixelRatio;
   canvas.height = frame.height * devicePixelRatio;
   const context = canvas.getContext('2d');
@@ -63,5 +63,5 @@ export function drawMap(canvas, frame, circle) {
   context.globalCompositeOperation = 'source-over';
 
   if (circle) drawCircle(context, frame, circle);
-  drawLabels(context, frame);
+  drawLabels(context, frame, markers);
 }
