@@ -31,16 +31,12 @@ function getMarkerBox(frame, marker) {
 }
 
 /** Returns the boxes that a label may take, best first: on its town, then around it. */
-function getLabelBoxes({ x, y }, width) {
-  const sideOffset = width / 2 + 24;
-  const offsets = [
-    [0, 0],
-    [0, 24],
-    [0, -24],
-    [sideOffset, 0],
-    [-sideOffset, 0],
-  ];
-  return offsets.map(([dx, dy]) => ({ x: x + dx, y: y + dy, width, height: LABEL_HEIGHT }));
+function getLabelBoxes({ x, y }, width, isMajor) {
+  const offsetsY = isMajor ? [0, 24, -24, 48, -48] : [0, 24, -24];
+  const offsetsX = [0, width / 2 + 24, -width / 2 - 24];
+  return offsetsX.flatMap((offsetX) =>
+    offsetsY.map((offsetY) => ({ x: x + offsetX, y: y + offsetY, width, height: LABEL_HEIGHT })),
+  );
 }
 
 /** Labels the most populous visible towns, clear of the markers and of each other. */
@@ -61,7 +57,7 @@ export function drawLabels(context, frame, markers) {
 
     const isMajor = town.rank < MAJOR_TOWN_COUNT && zoom > 5;
     context.font = isMajor ? `14px ${fonts.semiBold}` : `12px ${fonts.medium}`;
-    const box = getLabelBoxes(point, context.measureText(town.name).width).find(
+    const box = getLabelBoxes(point, context.measureText(town.name).width, isMajor).find(
       (candidate) => !markerBoxes.some((other) => isOverlapping(candidate, other, MARKER_GAP)),
     );
     if (!box || !isInView(frame, box)) continue;
