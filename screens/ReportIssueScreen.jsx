@@ -15,6 +15,7 @@ import ScreenTitle from '../components/ScreenTitle';
 import { usePendingAction } from '../hooks/usePendingAction';
 import { useReportForm } from '../hooks/useReportForm';
 import { submitReport } from '../store/submissionThunks';
+import { toastShown } from '../store/toastSlice';
 import { spacing } from '../theme';
 
 export default function ReportIssueScreen({ navigation, route }) {
@@ -29,8 +30,9 @@ export default function ReportIssueScreen({ navigation, route }) {
   async function submitValues(values) {
     setFailure(null);
     const message = await dispatch(submitReport(station, values));
-    if (message) setFailure({ message, type: values.type });
-    else setIsAccepted(true);
+    if (!message) setIsAccepted(true);
+    else if (navigation.isFocused()) setFailure({ message, type: values.type });
+    else dispatch(toastShown(message));
   }
 
   function scrollToError(errors) {

@@ -3,7 +3,7 @@ import { persistStore } from 'redux-persist';
 
 import { createSerialRunner } from '../helpers/promises';
 import { createGuardedStorage } from './createGuardedStorage';
-import { createRootReducer, STATION_CACHE_KEY } from './createRootReducer';
+import { createRootReducer, IRREPLACEABLE_KEYS, STATION_CACHE_KEY } from './createRootReducer';
 import { prepareApp } from './lifecycleThunks';
 
 /**
@@ -12,15 +12,18 @@ import { prepareApp } from './lifecycleThunks';
  */
 export async function createAppStore(services) {
   const { storage } = services;
-  const removeStoredCache = () => Promise.allSettled([storage.removeItem(STATION_CACHE_KEY)]);
-  const guardedStorage = createGuardedStorage(storage, removeStoredCache);
+  const guardedStorage = createGuardedStorage(storage, {
+    irreplaceableKeys: IRREPLACEABLE_KEYS,
+    freeSpace: () => Promise.allSettled([storage.removeItem(STATION_CACHE_KEY)]),
+  });
 
   const context = {
     ...services,
     // Sends, withdrawals and deletions reach the server one at a time, in order.
     runSerially: createSerialRunner(),
     latestRefreshByStationId: new Map(),
-    /** Resolves to true once the settings and submissions are in storage. */
+    isStorageReadable: guardedStorage.isReadable,
+    /** Resolves to true once everything but the station cache is in storage. */
     async saveState() {
       await persistor.flush();
       return guardedStorage.retryWrites();

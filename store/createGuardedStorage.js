@@ -1,24 +1,26 @@
 /**
- * Wraps `storage` for values that cannot be fetched again. redux-persist swallows write errors, and
- * overwrites a value that it failed to read; this wrapper reports the first and prevents the second.
- * `freeSpace` is called before a failed write is retried.
+ * Wraps `storage` to undo two habits of redux-persist: it swallows write errors, and it overwrites
+ * a value that it failed to read. A value under `irreplaceableKeys` that could not be read is left
+ * untouched until the next launch. `freeSpace` is called before a failed write is retried.
  */
-export function createGuardedStorage(storage, freeSpace) {
+export function createGuardedStorage(storage, { irreplaceableKeys, freeSpace }) {
   const unreadableKeys = new Set();
   const unsavedValues = new Map();
+
+  const isReadable = () => unreadableKeys.size === 0;
 
   async function getItem(key) {
     try {
       return await storage.getItem(key);
     } catch {
-      unreadableKeys.add(key);
+      if (irreplaceableKeys.includes(key)) unreadableKeys.add(key);
       return null;
     }
   }
 
   async function setItem(key, value) {
-    unsavedValues.set(key, value);
     if (unreadableKeys.has(key)) return;
+    unsavedValues.set(key, value);
     try {
       await storage.setItem(key, value);
       if (unsavedValues.get(key) === value) unsavedValues.delete(key);
@@ -29,11 +31,13 @@ export function createGuardedStorage(storage, freeSpace) {
 
   /** Resolves to true if every value is stored. */
   async function retryWrites() {
-    if (unsavedValues.size === 0) return true;
-    await freeSpace();
-    await Promise.all([...unsavedValues].map(([key, value]) => setItem(key, value)));
-    return unsavedValues.size === 0;
+    if (unsavedValues.size > 0) {
+      await freeSpace();
+      await Promise.all([...unsavedValues].map(([key, value]) => setItem(key, value)));
+    }
+    return isReadable() && unsavedValues.size === 0;
   }
 
-  return { getItem, setItem, removeItem: (key) => storage.removeItem(key), retryWrites };
+  const removeItem = (key) => storage.removeItem(key);
+  return { getItem, setItem, removeItem, retryWrites, isReadable };
 }

@@ -14,7 +14,10 @@ import { visitSlice } from './visitSlice';
 
 const FORMAT_VERSION = 1;
 
-export const STATION_CACHE_KEY = `persist:${stationCacheSlice.name}`;
+const getStorageKey = (slice) => `persist:${slice.name}`;
+
+export const STATION_CACHE_KEY = getStorageKey(stationCacheSlice);
+export const IRREPLACEABLE_KEYS = [settingsSlice, submissionsSlice].map(getStorageKey);
 
 /**
  * Stores `slice` under a key of its own, so that damage to one costs no other. `fields` maps each
@@ -68,7 +71,7 @@ export function createRootReducer({ storage, guardedStorage }) {
       fields: { items: keepItems(isSubmission) },
     }),
     search: persistSlice(searchSlice, {
-      storage,
+      storage: guardedStorage,
       fields: {
         area: keepIf(isArea),
         filters: keepIf(isObject),
@@ -86,7 +89,7 @@ export function createRootReducer({ storage, guardedStorage }) {
       },
     }),
     visit: persistSlice(visitSlice, {
-      storage,
+      storage: guardedStorage,
       fields: { started: keepIf((visit) => typeof visit?.station?.id === 'string') },
     }),
   });

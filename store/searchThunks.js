@@ -6,13 +6,13 @@ import { areaChosen, placeChosen, searchEnded, searchStarted } from './searchSli
 import { settingsChanged } from './settingsSlice';
 import { areaLoaded, stationRefreshed } from './stationCacheSlice';
 
-/** A station refreshed while a search was in flight is newer than its copy in the reply. */
+/** What refreshStation fetched while a search was in flight is newer than the search's reply. */
 function keepRefreshedStations(replyStations, stationsAtRequest, stationsAtReply) {
   return replyStations.map((station) => {
     const cachedStation = stationsAtReply[station.id];
-    return cachedStation && cachedStation !== stationsAtRequest[station.id]
-      ? cachedStation
-      : station;
+    if (!cachedStation || cachedStation === stationsAtRequest[station.id]) return station;
+    const { reports, statusOverride, confirmedOn, confirmationCount } = cachedStation;
+    return { ...station, reports, statusOverride, confirmedOn, confirmationCount };
   });
 }
 

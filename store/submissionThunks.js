@@ -107,11 +107,13 @@ export function withdrawSubmission(id) {
 
 /**
  * Deletes on the server first: the deviceId is the only way to delete its reports, so it is kept
- * until that succeeds. Resolves to `deleted`, `offline`, `busy` or `storage_failed`.
+ * until that succeeds. Resolves to `deleted`, `offline`, `busy`, `storage_unreadable` or
+ * `storage_failed`.
  */
 export function deleteAllData() {
-  return (dispatch, getState, { api, createId, runSerially, saveState }) =>
+  return (dispatch, getState, { api, createId, isStorageReadable, runSerially, saveState }) =>
     runSerially(async () => {
+      if (!isStorageReadable()) return 'storage_unreadable';
       const { device, settings } = getState();
       if (device.isOnline === false) return 'offline';
       try {

@@ -24,6 +24,11 @@ const DIALOGS = {
     title: FAILURE_TITLE,
     message: 'The server is busy, so your data is still on this phone. Try again shortly.',
   },
+  storage_unreadable: {
+    title: FAILURE_TITLE,
+    message:
+      'DumpScout couldn’t read its data on this phone, so nothing was deleted. Restart the app and try again.',
+  },
   storage_failed: {
     title: FAILURE_TITLE,
     message:
