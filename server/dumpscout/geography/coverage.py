@@ -3,6 +3,7 @@
 import json
 from functools import cache
 from pathlib import Path
+from threading import Lock
 from typing import Literal
 
 import shapely
@@ -14,21 +15,26 @@ CountryCode = Literal["US", "CA"]
 
 COVERAGE_PATH = Path(__file__).with_name("coverage.json")
 
+# Prepared geometries are not thread-safe, and stations are built off the event loop's thread.
+_outlines_lock = Lock()
+
 
 def get_country_code(lat: float, lon: float) -> CountryCode | None:
     """Return the country that contains the point, or None outside coverage."""
-    for country_code, outline in _load_outlines().items():
-        if shapely.intersects_xy(outline, lon, lat):
-            return country_code
+    with _outlines_lock:
+        for country_code, outline in _load_outlines().items():
+            if shapely.intersects_xy(outline, lon, lat):
+                return country_code
     return None
 
 
 def intersects_coverage(box: BoundingBox) -> bool:
-    return any(
-        shapely.intersects(outline, shapely.box(part.west, part.south, part.east, part.north))
-        for part in box.split_at_antimeridian()
-        for outline in _load_outlines().values()
-    )
+    with _outlines_lock:
+        return any(
+            shapely.intersects(outline, shapely.box(part.west, part.south, part.east, part.north))
+            for part in box.split_at_antimeridian()
+            for outline in _load_outlines().values()
+        )
 
 
 @cache
