@@ -1,6 +1,7 @@
 """The JSON that Overpass sends in reply to query.ql."""
 
 import json
+import logging
 import re
 from datetime import UTC, datetime
 from typing import Any
@@ -8,6 +9,8 @@ from typing import Any
 from dumpscout.geography.bounding_box import BoundingBox, build_point_box
 from dumpscout.osm.elements import Element, Tags
 from dumpscout.osm.source import OverpassReply, SourceError
+
+logger = logging.getLogger(__name__)
 
 MAX_TAG_LENGTH = 255
 """OpenStreetMap's own limit."""
@@ -33,13 +36,20 @@ def parse_reply(content: bytes) -> OverpassReply:
     candidates: list[Element] = []
     facilities: list[Element] = []
     section = candidates
-    for item in body["elements"]:
-        if not isinstance(item, dict):
-            continue
-        if item.get("type") == "count":
+    skipped_indexes = []
+    for index, item in enumerate(body["elements"]):
+        if isinstance(item, dict) and item.get("type") == "count":
             section = facilities
-        elif element := _parse_element(item):
+        elif isinstance(item, dict) and (element := _parse_element(item)):
             section.append(element)
+        else:
+            skipped_indexes.append(index)
+    if skipped_indexes:
+        logger.warning(
+            "Skipped %d elements without a valid type, id or position, first elements[%d]",
+            len(skipped_indexes),
+            skipped_indexes[0],
+        )
     return OverpassReply(candidates, facilities)
 
 

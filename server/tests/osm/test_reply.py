@@ -47,6 +47,12 @@ def test_skips_a_malformed_element(element):
     assert [item.id for item in parse_candidates(element, build_node(2))] == ["node/2"]
 
 
+def test_logs_which_element_it_skipped(caplog):
+    parse_candidates(build_node(1), None)
+
+    assert "elements[1]" in caplog.text
+
+
 def test_removes_characters_that_cannot_be_stored():
     (element,) = parse_candidates(build_node(1, {"name": " Caf\0é\ud800 \u202e🚐"}))
 

@@ -10,6 +10,11 @@ from dumpscout.osm.tags.check_date import parse_check_date
     [
         ({"check_date": "2025-06-15"}, date(2025, 6, 15)),
         ({"check_date": "2025/6/5"}, date(2025, 6, 5)),
+        ({"check_date": "2025-06-15T08:00:00Z"}, date(2025, 6, 15)),
+        ({"check_date": "6/15/2025"}, date(2025, 6, 15)),
+        ({"check_date": "15.06.2025"}, date(2025, 6, 15)),
+        ({"check_date": "June 15, 2025"}, date(2025, 6, 15)),
+        ({"check_date": "0225-06-15"}, None),
         ({"check_date": "2025-06"}, date(2025, 6, 1)),
         ({"check_date": "2025"}, date(2025, 1, 1)),
         ({"check_date": "2027-01-10"}, date(2027, 1, 10)),
