@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { subtractDays } from '../../helpers/dates';
 import { computeReliability, formatFreshness, getLevel, getTone } from '../../helpers/reliability';
