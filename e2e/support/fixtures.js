@@ -20,13 +20,17 @@ function startApi(stationFixturePath) {
   });
 }
 
-/** Runs `callback` with a device on `page`, and fails the test on any uncaught error there. */
+/** Runs `callback` with a device on `page`, and fails the test on an uncaught error or a 404. */
 async function runWithDevice(page, parameters, callback) {
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error));
+  page.on('response', (response) => {
+    const isMissingFile = response.status() === 404 && !response.url().startsWith(parameters.api);
+    if (isMissingFile) pageErrors.push(new Error(`The preview has no file ${response.url()}`));
+  });
   const network = await Network.attach(page, parameters.api);
   await callback(new Device({ page, network, parameters }));
-  expect(pageErrors, 'uncaught page errors').toEqual([]);
+  expect(pageErrors, 'page errors').toEqual([]);
 }
 
 /** Each worker has an API and a database of its own, and each test starts from the seeds. */
