@@ -64,11 +64,11 @@ export function describeSearch({ area, origin, matchCount, units }) {
   const centerName = getCenterName(area, origin);
   const scope = `${formatRadius(area.radiusMiles, units)} of ${centerName}`;
   if (matchCount === null) return `Within ${scope}`;
+  if (matchCount === 0) return `None within ${scope}`;
 
   const count =
     matchCount > MAX_RESULT_COUNT ? `Nearest ${MAX_RESULT_COUNT} of ${matchCount}` : matchCount;
   const isOriginStated = area.origin === 'position' && origin.isTraveler;
-  const originText =
-    matchCount > 0 && !isOriginStated && `Distances from ${origin.isTraveler ? 'you' : centerName}`;
+  const originText = !isOriginStated && `Distances from ${origin.isTraveler ? 'you' : centerName}`;
   return joinPhrases([`${count} within ${scope}`, originText], '\n');
 }

@@ -50,10 +50,8 @@ export function sortByReliability(results) {
 }
 
 function isUnavailable({ station, reliability }, now) {
-  return (
-    isClosedStatus(reliability.status) ||
-    getOpenNow(station, reliability.status, now)?.state === 'closed_for_season'
-  );
+  const openNow = getOpenNow(station, reliability.status, now);
+  return isClosedStatus(reliability.status) || (openNow !== null && openNow.state !== 'open');
 }
 
 /** For a doubtful station, returns the nearest usable one with a higher score; otherwise null. */

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
@@ -31,6 +31,8 @@ export default function StationDetailScreen({ route }) {
   const { status, refresh } = useRefreshOnFocus(
     useCallback(() => dispatch(refreshStation(stationId)), [dispatch, stationId]),
   );
+  const scrollRef = useRef(null);
+  const revealScore = () => scrollRef.current?.scrollTo({ y: 0 });
   const [scrollY] = useState(() => new Animated.Value(0));
   const trackScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
     useNativeDriver: true,
@@ -54,6 +56,7 @@ export default function StationDetailScreen({ route }) {
     <View style={styles.screen}>
       <DetailBar title={station.title} scrollY={scrollY} />
       <Animated.ScrollView
+        ref={scrollRef}
         refreshControl={<PullToRefresh onRefresh={refresh} progressViewOffset={insets.top} />}
         onScroll={trackScroll}
         scrollEventThrottle={16}
@@ -66,7 +69,7 @@ export default function StationDetailScreen({ route }) {
           <ScoreCard result={result} />
           <Alternative stationId={stationId} />
           <FactGrid station={station} reliability={reliability} />
-          <FeedbackCard station={station} />
+          <FeedbackCard station={station} reliability={reliability} onAnswer={revealScore} />
           <OpenReports reports={reliability.openReports} />
           <AboutStation station={station} />
         </View>

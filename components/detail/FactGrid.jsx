@@ -7,10 +7,12 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 
-const MAX_HALF_WIDTH_LENGTH = 20;
+// Longer values take a whole row. Hours have a lower limit, because a time should not wrap.
+const MAX_TEXT_LENGTH = 24;
+const MAX_HOURS_LENGTH = 16;
 
-function FactTile({ icon, label, value }) {
-  const isWide = useIsLargeText() || value?.length > MAX_HALF_WIDTH_LENGTH;
+function FactTile({ icon, label, value, maxLength = MAX_TEXT_LENGTH }) {
+  const isWide = useIsLargeText() || value?.length > maxLength;
   return (
     <Card accessible style={[styles.tile, isWide && styles.wideTile]}>
       <View style={styles.labelRow}>
@@ -36,7 +38,12 @@ export default function FactGrid({ station, reliability }) {
     <View style={styles.grid}>
       <FactTile icon="cash-outline" label="Fee" value={formatFee(station)} />
       <FactTile icon="water-outline" label="Potable water" value={formatPotableWater(station)} />
-      <FactTile icon="time-outline" label={hoursLabel} value={station.hoursText} />
+      <FactTile
+        icon="time-outline"
+        label={hoursLabel}
+        value={station.hoursText}
+        maxLength={MAX_HOURS_LENGTH}
+      />
       <FactTile
         icon="flag-outline"
         label="Open reports"

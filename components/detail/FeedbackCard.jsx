@@ -11,7 +11,15 @@ import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 
-export default function FeedbackCard({ station }) {
+function getPrompt({ freshness }) {
+  const request = 'Tell the next traveler what you found.';
+  return freshness === 'stale'
+    ? `No one has checked this station in over a year. ${request}`
+    : request;
+}
+
+/** Calls `onAnswer` when the traveler has confirmed, or goes to report an issue. */
+export default function FeedbackCard({ station, reliability, onAnswer }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const hasConfirmed = useSelector((state) =>
@@ -21,10 +29,16 @@ export default function FeedbackCard({ station }) {
       Date.now(),
     ),
   );
-  const [confirmVisit, isConfirming] = usePendingAction(() => dispatch(confirmStation(station)));
-  const openReportForm = () =>
-    navigation.navigate('ReportIssue', { station: getStationReference(station) });
+  const [confirmVisit, isConfirming] = usePendingAction(async () => {
+    await dispatch(confirmStation(station));
+    onAnswer();
+  });
   const isConfirmed = hasConfirmed && !isConfirming;
+
+  function openReportForm() {
+    onAnswer();
+    navigation.navigate('ReportIssue', { station: getStationReference(station) });
+  }
 
   return (
     <Card>
@@ -32,9 +46,7 @@ export default function FeedbackCard({ station }) {
         {isConfirmed ? 'You said it worked' : 'Been here today?'}
       </AppText>
       <AppText variant="secondary" color={colors.secondaryText}>
-        {isConfirmed
-          ? 'Thanks. You can withdraw that in My reports.'
-          : 'Tell the next traveler what you found.'}
+        {isConfirmed ? 'Thanks. You can withdraw that in My reports.' : getPrompt(reliability)}
       </AppText>
       <ButtonRow
         actions={[

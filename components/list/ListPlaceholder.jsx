@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useLocateMe } from '../../hooks/useLocateMe';
+import { useLocationNotice } from '../../hooks/useLocationNotice';
 import { useEmptyNotice, useStatusNotice } from '../../hooks/useSearchNotices';
 import { spacing } from '../../theme';
 import EmptyState from '../EmptyState';
@@ -20,9 +21,17 @@ export default function ListPlaceholder() {
   const isWaiting = useSelector(selectIsWaiting);
   const emptyNotice = useEmptyNotice();
   const statusNotice = useStatusNotice();
+  const locationNotice = useLocationNotice();
+  const isOnline = useSelector((state) => state.device.isOnline);
+  const chooseTown = { label: 'Choose a town', onPress: () => navigation.navigate('PlaceSearch') };
 
-  const notice = emptyNotice ?? statusNotice;
-  if (notice) return <EmptyState {...notice} isSilent />;
+  const notice = emptyNotice ?? statusNotice ?? locationNotice;
+  if (notice) {
+    const needsAction = isOnline && !notice.actions?.length;
+    return (
+      <EmptyState {...notice} actions={needsAction ? [chooseTown] : notice.actions} isSilent />
+    );
+  }
 
   if (isWaiting) {
     return (
@@ -42,10 +51,7 @@ export default function ListPlaceholder() {
       icon="compass-outline"
       message="Where do you need a station?"
       detail="Search a town, or use your location to see what’s nearby."
-      actions={[
-        { label: 'Choose a town', onPress: () => navigation.navigate('PlaceSearch') },
-        { label: 'Use my location', onPress: locateMe },
-      ]}
+      actions={[chooseTown, { label: 'Use my location', onPress: locateMe }]}
     />
   );
 }

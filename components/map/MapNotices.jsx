@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { useLocateMe } from '../../hooks/useLocateMe';
+import { useLocationNotice } from '../../hooks/useLocationNotice';
 import { useEmptyNotice, useStatusNotice } from '../../hooks/useSearchNotices';
-import { openSystemSettings } from '../../store/linkThunks';
 import { selectHasAreaData } from '../../store/selectors';
 import { colors, floatingShadow, radii, spacing } from '../../theme';
 import AppButton from '../AppButton';
@@ -16,27 +15,6 @@ const CONTINENT_HINT = {
   message: 'Search a town to see its dump stations',
   detail: 'Or move the map to where you’re headed.',
 };
-
-function useLocationNotice() {
-  const dispatch = useDispatch();
-  const locateMe = useLocateMe();
-  const locationStatus = useSelector((state) => state.device.locationStatus);
-  const notices = {
-    services_off: {
-      icon: 'location-outline',
-      message: 'Location is turned off on this phone',
-      detail: 'Turn it on in your phone’s settings, or search a town.',
-      actions: [{ label: 'Open settings', onPress: () => dispatch(openSystemSettings()) }],
-    },
-    timed_out: {
-      icon: 'location-outline',
-      message: 'Couldn’t find your location',
-      detail: 'Try again with a view of the sky, or search a town.',
-      actions: [{ label: 'Try again', onPress: locateMe }],
-    },
-  };
-  return notices[locationStatus] ?? null;
-}
 
 function selectProgressText(state) {
   if (state.device.locationStatus === 'locating') return 'Finding your location…';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { formatDate } from '../../helpers/dates';
+import { formatAge, getAgeInDays } from '../../helpers/dates';
 import {
   getRefusalMessage,
   getSubmissionType,
@@ -12,9 +12,9 @@ import { usePendingAction } from '../../hooks/usePendingAction';
 import { selectToday } from '../../store/selectors';
 import { retrySubmission } from '../../store/submissionThunks';
 import { colors, spacing } from '../../theme';
+import AppButton from '../AppButton';
 import AppText from '../AppText';
 import Badge from '../Badge';
-import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import Icon from '../Icon';
 
@@ -94,22 +94,29 @@ export default function SubmissionCard({ submission, onWithdraw }) {
             “{submission.note}”
           </AppText>
         )}
-        <AppText variant="caption" color={colors.secondaryText}>
-          Seen: {formatDate(submission.seenOn, today)}
-        </AppText>
+
         {hint && (
           <AppText variant="caption" color={color}>
             {hint}
           </AppText>
         )}
       </View>
-      {actions.length > 0 && <ButtonRow actions={actions} />}
+      <View style={styles.footer}>
+        <AppText variant="caption" color={colors.secondaryText} style={styles.date}>
+          Seen {formatAge(getAgeInDays(submission.seenOn, today))}
+        </AppText>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <AppButton key={action.label} {...action} />
+          ))}
+        </View>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  card: { gap: spacing.xs, marginHorizontal: spacing.lg, marginBottom: spacing.md },
   texts: { gap: spacing.xs },
   header: {
     flexDirection: 'row',
@@ -120,4 +127,7 @@ const styles = StyleSheet.create({
   },
   type: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   typeLabel: { flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  date: { flexGrow: 1 },
+  actions: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -8,10 +8,12 @@ import {
 import { createStation } from '../support/factories';
 
 const NOW = Date.parse('2026-06-15T18:00:00Z');
-const OUT_OF_SEASON = {
+
+const createSchedule = (state) => ({
   validUntil: '2026-06-23T00:00:00Z',
-  periods: [{ startsAt: '2026-06-01T00:00:00-06:00', state: 'closed_for_season' }],
-};
+  periods: [{ startsAt: '2026-06-01T00:00:00-06:00', state }],
+});
+const OUT_OF_SEASON = createSchedule('closed_for_season');
 
 function createResult(
   id,
@@ -98,6 +100,7 @@ describe('findAlternative', () => {
     ['a closed station', { status: 'closed' }],
     ['a station reported closed', { status: 'closed_reported' }],
     ['a station out of season', { schedule: OUT_OF_SEASON }],
+    ['a station closed at this hour', { schedule: createSchedule('closed') }],
     ['a station for guests only', { access: 'customers' }],
   ])('skips %s', (_, fields) => {
     const nearby = createResult('nearby', { lat: 44.1, ...fields });
