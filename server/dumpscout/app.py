@@ -38,8 +38,8 @@ ROUTERS: list[APIRouter] = [
     devices.router,
 ]
 
-# Higher levels cost several times the CPU for a few percent of the size.
-GZIP_LEVEL = 1
+# As fast as level 1 on a search's JSON. Level 4 takes much longer for little gain.
+GZIP_LEVEL = 3
 
 
 def create_app(*, settings: Settings, station_source: StationSource) -> FastAPI:

@@ -1,6 +1,6 @@
 from datetime import UTC, date, datetime, timedelta
 
-from pydantic import field_validator
+from pydantic import Field, field_validator
 
 from dumpscout.identifiers import RandomId, StationId
 from dumpscout.schemas import ApiModel
@@ -8,7 +8,7 @@ from dumpscout.schemas import ApiModel
 
 class SubmissionCreate(ApiModel):
     id: RandomId
-    station_id: StationId
+    station_id: StationId = Field(examples=["node/1"])
     device_id: RandomId
     seen_on: date
 
