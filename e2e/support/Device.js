@@ -190,6 +190,12 @@ export class Device {
     await expect(this.getScore()).toBeVisible();
   }
 
+  /** In My reports, withdraws the only report or confirmation. */
+  async withdrawSubmission() {
+    await this.pressButton('Withdraw');
+    await this.pressButton('Yes, withdraw');
+  }
+
   // Settings
 
   async chooseSetting(label, option) {

@@ -66,8 +66,17 @@ export const COTTONWOOD = createSample(
   44.0731,
   -103.2668,
 );
+/** Far from any other station, so its pin is never in a cluster. The nearest to BADLANDS. */
+export const MEADOWLARK = createSample('node/90000000018', 'Meadowlark Park', 44.0981, -102.8412);
 /** For guests only. */
 export const SKYLINE = createSample('way/90000000021', 'Skyline RV Village', 44.0352, -103.2243);
+/** In Quartzsite. */
+export const ROADRUNNER = createSample(
+  'node/90000000029',
+  'Roadrunner Dump & Water',
+  33.6742,
+  -114.2176,
+);
 /** In Alberta. */
 export const COAL_TOWN = createSample(
   'node/90000000054',
@@ -77,7 +86,7 @@ export const COAL_TOWN = createSample(
 );
 
 export const RAPID_CITY = { lat: 44.0805, lon: -103.231 };
-/** No sample within 25 miles, and one, Meadowlark Park, within 50. */
+/** No sample within 25 miles, and one within 50. */
 export const BADLANDS = { lat: 43.99, lon: -102.05 };
 /** No sample within 100 miles. */
 export const KANSAS = { lat: 38.5, lon: -98.5 };

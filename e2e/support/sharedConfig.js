@@ -3,6 +3,18 @@ import path from 'node:path';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// This list replaces Playwright's own, so it repeats those that make background requests.
+const DISABLED_FEATURES = [
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Even headless, these render two address bar pages per window, which slows every test.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromium() {
   const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     CHROMIUM_NAMES.map((name) => path.join(directory, name)),
@@ -29,7 +41,14 @@ export const sharedConfig = {
   expect: { timeout: 15_000 },
   use: {
     actionTimeout: 15_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ],
+    },
     contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-US',
     timezoneId: TIME_ZONE,
