@@ -5,7 +5,9 @@ import { colors, radii, spacing } from '../theme';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 import Icon from './Icon';
+import IconButton from './IconButton';
 
+/** A lone action that has an icon is shown as that icon, to leave more of the map in view. */
 export default function Banner({
   icon,
   message,
@@ -16,6 +18,8 @@ export default function Banner({
   style,
 }) {
   useAnnouncement(isSilent ? null : message);
+  const iconAction = actions.length === 1 && actions[0].icon ? actions[0] : null;
+
   return (
     <View style={[styles.banner, style]}>
       <View style={styles.row}>
@@ -28,8 +32,11 @@ export default function Banner({
             </AppText>
           )}
         </View>
+        {iconAction && (
+          <IconButton {...iconAction} color={colors.onAccent} style={styles.iconAction} />
+        )}
       </View>
-      {actions.length > 0 && <ButtonRow actions={actions} />}
+      {actions.length > 0 && !iconAction && <ButtonRow actions={actions} />}
     </View>
   );
 }
@@ -45,4 +52,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  iconAction: { alignSelf: 'center', backgroundColor: colors.accent },
 });

@@ -21,5 +21,5 @@ export default function ButtonRow({ actions, style }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '36%', maxWidth: '100%' },
 });

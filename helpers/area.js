@@ -60,10 +60,3 @@ export function getCoveringRadius({ lat, lon, latDelta, lonDelta }) {
   const southCorner = { lat: lat - latDelta / 2, lon: lon + lonDelta / 2 };
   return Math.max(1, Math.ceil(getDistanceMiles({ lat, lon }, southCorner)));
 }
-
-/** True if `point` is in the middle of `region`, clear of its edges and of a card below it. */
-export function isNearCenter(region, point) {
-  const northOffset = (point.lat - region.lat) / region.latDelta;
-  const eastOffset = (point.lon - region.lon) / region.lonDelta;
-  return northOffset > -0.05 && northOffset < 0.4 && Math.abs(eastOffset) < 0.45;
-}

@@ -3,12 +3,23 @@ import Supercluster from 'supercluster';
 import { getTone } from './reliability';
 
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS_DP = 32;
-const MAX_CLUSTER_ZOOM = 14;
+const CLUSTER_RADIUS_DP = 34;
+const MAX_CLUSTER_ZOOM = 15;
+const ZOOM_STEP = 0.25;
 const WORLD_BOUNDS = [-180, -85, 180, 85];
 const TONES_BEST_FIRST = ['high', 'medium', 'low', 'closed'];
 
-export function createClusterIndex(results) {
+/** Returns the zoom in steps, so that rounding errors during a pan do not regroup the markers. */
+export function getZoom(lonDelta, mapWidth) {
+  const zoom = Math.log2((360 * mapWidth) / (TILE_SIZE * lonDelta));
+  return Math.round(zoom / ZOOM_STEP) * ZOOM_STEP;
+}
+
+export function getLonDelta(zoom, mapWidth) {
+  return (360 * mapWidth) / (TILE_SIZE * 2 ** zoom);
+}
+
+function createClusterIndex(results, radius) {
   const points = results.map((result) => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [result.station.lon, result.station.lat] },
@@ -16,7 +27,7 @@ export function createClusterIndex(results) {
   }));
   return new Supercluster({
     extent: TILE_SIZE,
-    radius: CLUSTER_RADIUS_DP,
+    radius,
     maxZoom: MAX_CLUSTER_ZOOM,
     map: ({ result }) => ({ toneIndex: TONES_BEST_FIRST.indexOf(getTone(result.reliability)) }),
     reduce: (cluster, { toneIndex }) => {
@@ -25,20 +36,15 @@ export function createClusterIndex(results) {
   }).load(points);
 }
 
-export function getZoom(lonDelta, mapWidth) {
-  return Math.round(Math.log2((360 * mapWidth) / (TILE_SIZE * lonDelta)));
-}
-
-export function getLonDelta(zoom, mapWidth) {
-  return (360 * mapWidth) / (TILE_SIZE * 2 ** zoom);
-}
-
 /**
- * Splits the index into lone results and clusters, which take their best station's tone. It reads
- * the whole world, so that a pan changes no marker.
+ * Splits `results` into lone ones and clusters, which take their best station's tone. It reads the
+ * whole world, so that a pan changes no marker.
  */
-export function getMarkers(clusterIndex, zoom) {
-  const features = clusterIndex.getClusters(WORLD_BOUNDS, zoom);
+export function groupMarkers(results, zoom) {
+  // Supercluster has whole zoom levels only, so the fraction scales its radius instead.
+  const zoomFraction = zoom % 1;
+  const clusterIndex = createClusterIndex(results, CLUSTER_RADIUS_DP / 2 ** zoomFraction);
+  const features = clusterIndex.getClusters(WORLD_BOUNDS, Math.floor(zoom));
   const isCluster = (feature) => feature.properties.cluster;
   return {
     loneResults: features
@@ -50,7 +56,7 @@ export function getMarkers(clusterIndex, zoom) {
       lat: geometry.coordinates[1],
       count: properties.point_count,
       tone: TONES_BEST_FIRST[properties.toneIndex],
-      expansionZoom: clusterIndex.getClusterExpansionZoom(id),
+      expansionZoom: clusterIndex.getClusterExpansionZoom(id) + zoomFraction,
     })),
   };
 }

@@ -19,7 +19,7 @@ export function useLocationNotice() {
       icon: 'location-outline',
       message: 'Couldn’t find your location',
       detail: 'Try again with a view of the sky, or search a town.',
-      actions: [{ label: 'Try again', onPress: locateMe }],
+      actions: [{ label: 'Try again', icon: 'refresh', onPress: locateMe }],
     },
   };
   return notices[locationStatus] ?? null;

@@ -31,7 +31,9 @@ export function useStatusNotice() {
   const savedDataText = useSelector(selectSavedDataText);
   const isSavedDataFresh = useSelector(selectIsSavedDataFresh);
   const canRetry = useSelector((state) => state.device.isOnline && state.search.area !== null);
-  const actions = canRetry ? [{ label: 'Try again', onPress: () => dispatch(reloadSearch()) }] : [];
+  const actions = canRetry
+    ? [{ label: 'Try again', icon: 'refresh', onPress: () => dispatch(reloadSearch()) }]
+    : [];
 
   if (status === 'outside_coverage') {
     const detail = 'Search a town or move the map to either country.';

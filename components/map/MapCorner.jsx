@@ -7,19 +7,21 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 
 /** "Locate me" and the data credit. They keep to the right, because Google's logo is on the left. */
-export default function MapCorner({ bottom }) {
+export default function MapCorner({ bottom, hasLocateButton }) {
   const locateMe = useLocateMe();
   const isLocating = useSelector((state) => state.device.locationStatus === 'locating');
   return (
     <View style={[styles.corner, { bottom: bottom + spacing.sm }]}>
-      <IconButton
-        icon="locate-outline"
-        label="Locate me"
-        color={colors.accent}
-        isLoading={isLocating}
-        style={styles.button}
-        onPress={locateMe}
-      />
+      {hasLocateButton && (
+        <IconButton
+          icon="locate-outline"
+          label="Locate me"
+          color={colors.accent}
+          isLoading={isLocating}
+          style={styles.button}
+          onPress={locateMe}
+        />
+      )}
       <AppText
         variant="mapCredit"
         color={colors.secondaryText}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { isNearCenter } from '../../helpers/area';
 import { getLonDelta, getZoom } from '../../helpers/clusters';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { useServices } from '../../hooks/useServices';
@@ -17,8 +16,10 @@ import MapNotices from './MapNotices';
 import StationCard from './StationCard';
 import StationMarkers from './StationMarkers';
 
-// The search bar and the filter row, with their spacing.
-const TOP_CONTROLS_HEIGHT = 120;
+// Heights with spacing, and the least map that should stay visible between them and the card.
+const SEARCH_BAR_HEIGHT = 64;
+const FILTER_ROW_HEIGHT = 56;
+const MIN_VISIBLE_MAP_HEIGHT = 200;
 
 export default function StationMap({ width, selection }) {
   const { selectedResult, cardResult, selectStation, clearSelection } = selection;
@@ -29,36 +30,46 @@ export default function StationMap({ width, selection }) {
   const position = useSelector(selectPosition);
   const { mapRef, initialRegion, region, isPanned, handleRegionChange, centerOn } = useMapCamera();
   const [cardHeight, setCardHeight] = useState(0);
+  const [mapHeight, setMapHeight] = useState(0);
+
   const bottomPadding = selectedResult ? cardHeight + spacing.md : 0;
+  const spareHeight =
+    mapHeight - insets.top - SEARCH_BAR_HEIGHT - FILTER_ROW_HEIGHT - bottomPadding;
+  // On a small screen, the card takes the place of every control but the search bar.
+  const hasRoomForControls =
+    !selectedResult || mapHeight === 0 || spareHeight >= MIN_VISIBLE_MAP_HEIGHT;
+  const topPadding = insets.top + SEARCH_BAR_HEIGHT + (hasRoomForControls ? FILTER_ROW_HEIGHT : 0);
 
   const zoomToCluster = useCallback(
     (cluster) => centerOn(cluster, getLonDelta(cluster.expansionZoom + 1, width)),
     [centerOn, width],
   );
 
-  // The card could cover a pin near the edge, and a station chosen in the list may be off screen.
-  const revealSelection = useEffectEvent(() => {
-    const { station } = selectedResult;
-    if (!isNearCenter(region, station)) centerOn(station, region.lonDelta);
-  });
+  // The card could cover the pin, and a station chosen in the list may be off screen.
+  const revealSelection = useEffectEvent(() => centerOn(selectedResult.station, region.lonDelta));
   const selectedStationId = selectedResult?.station.id;
   useEffect(() => {
     if (selectedStationId && cardHeight > 0) revealSelection();
   }, [selectedStationId, cardHeight]);
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+    >
       <View style={[styles.topControls, { marginTop: insets.top + spacing.sm }]}>
         <SearchBar />
-        <FilterChips />
-        <MapNotices isPanned={isPanned} onSearchHere={() => dispatch(searchRegion(region))} />
+        {hasRoomForControls && <FilterChips />}
+        {hasRoomForControls && (
+          <MapNotices isPanned={isPanned} onSearchHere={() => dispatch(searchRegion(region))} />
+        )}
       </View>
       <MapView
         ref={mapRef}
         accessibilityLabel="Map of stations"
         style={StyleSheet.absoluteFill}
         initialRegion={initialRegion}
-        padding={{ top: insets.top + TOP_CONTROLS_HEIGHT, bottom: bottomPadding }}
+        padding={{ top: topPadding, bottom: bottomPadding }}
         userPosition={position}
         onRegionChange={handleRegionChange}
         onPress={clearSelection}
@@ -71,7 +82,7 @@ export default function StationMap({ width, selection }) {
           onClusterPress={zoomToCluster}
         />
       </MapView>
-      <MapCorner bottom={bottomPadding} />
+      <MapCorner bottom={bottomPadding} hasLocateButton={hasRoomForControls} />
       <View style={styles.cardLayer}>
         {cardResult && (
           <StationCard

@@ -1,15 +1,11 @@
 import { memo, useMemo } from 'react';
 
-import { createClusterIndex, getMarkers } from '../../helpers/clusters';
+import { groupMarkers } from '../../helpers/clusters';
 import ClusterPin from './ClusterPin';
 import StationPin from './StationPin';
 
 function StationMarkers({ results, zoom, selectedResult, onStationPress, onClusterPress }) {
-  const clusterIndex = useMemo(() => createClusterIndex(results), [results]);
-  const { loneResults, clusters } = useMemo(
-    () => getMarkers(clusterIndex, zoom),
-    [clusterIndex, zoom],
-  );
+  const { loneResults, clusters } = useMemo(() => groupMarkers(results, zoom), [results, zoom]);
   // The selected station keeps a pin of its own even while it is inside a cluster.
   const isSelectionClustered = selectedResult && !loneResults.includes(selectedResult);
   const pinnedResults = isSelectionClustered ? [...loneResults, selectedResult] : loneResults;

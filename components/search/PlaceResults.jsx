@@ -50,7 +50,8 @@ export default function PlaceResults({ text, search: { status, places, retry }, 
   }
 
   const hasFailed = status === 'offline' || status === 'busy';
-  const actions = hasFailed && isOnline ? [{ label: 'Try again', onPress: retry }] : [];
+  const actions =
+    hasFailed && isOnline ? [{ label: 'Try again', icon: 'refresh', onPress: retry }] : [];
   const offeredPlaces = STATUSES_WITH_RECENT_PLACES.includes(status)
     ? filterPlaces(recentPlaces, text)
     : [];
