@@ -9,7 +9,7 @@ import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
@@ -52,7 +52,10 @@ export default function App({ services }) {
                 FallbackComponent={CrashScreen}
                 onError={(error) => services.crashReports.captureError(error)}
               >
-                <RootNavigator />
+                {/* Dialogs render in the nearest host, and their errors must reach the boundary. */}
+                <Portal.Host>
+                  <RootNavigator />
+                </Portal.Host>
               </ErrorBoundary>
             </PaperProvider>
           </SafeAreaProvider>
