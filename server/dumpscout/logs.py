@@ -7,8 +7,9 @@ LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
 
 def configure_logging() -> None:
-    """Send the package's log to stderr, and disable uvicorn's access log of full URLs."""
+    """Send the package's log to stderr, and stop uvicorn from logging URLs."""
     logging.getLogger("uvicorn.access").disabled = True
+    logging.getLogger("uvicorn.error").addFilter(_has_no_url)
     logger = logging.getLogger("dumpscout")
     if not logger.handlers:
         handler = logging.StreamHandler()
@@ -27,3 +28,8 @@ def format_redacted_traceback(error: BaseException) -> str:
     if error.__cause__ is None:
         return text
     return f"{text}, caused by:\n{format_redacted_traceback(error.__cause__)}"
+
+
+def _has_no_url(record: logging.LogRecord) -> bool:
+    # uvicorn logs a WebSocket handshake with its URL, outside the access log.
+    return '"WebSocket ' not in str(record.msg)

@@ -59,3 +59,16 @@ async def test_unexpected_error_is_logged_without_its_values(
     log = read_log_until("POST /reports 500")
     assert "psycopg.errors.CheckViolation" in log
     assert list_private_values(log) == []
+
+
+async def test_websocket_handshake_is_logged_without_its_url(client, read_log_until):
+    headers = {
+        "Connection": "Upgrade",
+        "Upgrade": "websocket",
+        "Sec-WebSocket-Key": "A" * 22 + "==",
+        "Sec-WebSocket-Version": "13",
+    }
+
+    await client.get(f"/devices/{DEVICE_ID}/reports", headers=headers)
+
+    assert list_private_values(read_log_until("connection rejected")) == []
