@@ -1,3 +1,4 @@
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { getLatestTime, MIDDAY_UTC_HOUR } from '../support/clock';
@@ -38,12 +39,25 @@ function scrollByPages(page, pageCount) {
   }, pageCount);
 }
 
+function getOutputDirectory() {
+  return path.join(PROJECT_DIRECTORY, 'screenshots', test.info().project.name);
+}
+
+/** An earlier run may have given the state another number, or more scrolled pages. */
+function removeOldScreenshots(stateName) {
+  const directory = getOutputDirectory();
+  const pattern = new RegExp(`\\d-${stateName}(-scrolled-\\d+)?\\.png$`);
+  mkdirSync(directory, { recursive: true });
+  for (const fileName of readdirSync(directory).filter((name) => pattern.test(name))) {
+    rmSync(path.join(directory, fileName));
+  }
+}
+
 async function saveScreenshot(page, fileStem) {
   // A phone shows no hover state.
   await page.mouse.move(0, 0);
   await waitForIdleDom(page);
-  const directory = path.join(PROJECT_DIRECTORY, 'screenshots', test.info().project.name);
-  await page.screenshot({ path: path.join(directory, `${fileStem}.png`) });
+  await page.screenshot({ path: path.join(getOutputDirectory(), `${fileStem}.png`) });
 }
 
 async function saveScrolledScreenshots(page, fileStem) {
@@ -71,6 +85,7 @@ export function captureFlows(flows, { scrolledStates, prefix = '' }) {
       for (const [name, reachState] of Object.entries(flow)) {
         const stateNumber = String(stateNames.indexOf(name) + 1).padStart(2, '0');
         const fileStem = `${prefix}${stateNumber}-${name}`;
+        removeOldScreenshots(name);
         await test.step(name, () => reachState(device, database));
         await saveScreenshot(page, fileStem);
         if (scrolledStates.includes(name)) await saveScrolledScreenshots(page, fileStem);

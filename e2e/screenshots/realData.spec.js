@@ -38,6 +38,7 @@ function createFlow({ slug, placeName }) {
       // The list recycles its rows, so only a new one has them in order in the DOM.
       await device.relaunch();
       await device.openTab('List');
+      await expect(device.getByRole('radio', 'Sort by reliability')).toBeChecked();
       await openRow(device, 0);
     },
     [`${slug}-list-by-reliability`]: (device) => device.pressButton('Back'),

@@ -1,9 +1,9 @@
 import { getLatestTime, MIDNIGHT_UTC_HOUR } from '../support/clock';
-import { expect } from '../support/fixtures';
 import {
   BADLANDS,
   COTTONWOOD,
   ELK_CREEK,
+  getPositionNear,
   KANSAS,
   MONTERREY,
   PINE_LAKE,
@@ -61,16 +61,21 @@ export const RESULT_FLOWS = [
   },
   {
     'map-results': (device) => device.launchOnResults(),
-    'map-pin-selected': (device) => device.getPin(ELK_CREEK).click(),
     'map-panned': async (device) => {
-      await device.relaunch();
-      await expect(device.getPin(ELK_CREEK)).toBeVisible();
       await device.panMap();
       await device.waitForText('Search this area');
     },
     'list-by-distance': (device) => device.openTab('List'),
     'list-by-reliability': (device) => device.getByRole('radio', 'Sort by reliability').click(),
     'list-filtered': (device) => device.getByRole('checkbox', 'Free only').click(),
+  },
+  {
+    'map-pin-selected': async (device) => {
+      await device.launchOnResults({ position: getPositionNear(ELK_CREEK) });
+      await device.chooseSetting('Search radius', '10 mi');
+      await device.openTab('Map');
+      await device.getPin(ELK_CREEK).click();
+    },
   },
   {
     'map-clusters': async (device) => {

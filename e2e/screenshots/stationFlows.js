@@ -42,6 +42,10 @@ export const DETAIL_FLOWS = [
     },
     'detail-confirmed': async (device) => {
       await device.pressButton('It worked');
+      await device.waitForText('Confirmed today');
+    },
+    'detail-confirmed-thanks': async (device) => {
+      await skipToast(device);
       await scrollToCenter(device.getText('You said it worked'));
     },
   },

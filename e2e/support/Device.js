@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 
 import { getPositionNear, RAPID_CITY } from './samples';
 
+// redux-persist serializes one changed field per timer tick before it writes a slice.
+const PERSIST_TICK_COUNT = 10;
+
 const matchPrefix = (text) => new RegExp(`^${text.replace(/[^\w\s]/g, '\\$&')}`);
 
 /** One installation of the app, with the steps that a traveler takes in it. */
@@ -101,8 +104,12 @@ export class Device {
     await this.openDetail(station);
   }
 
-  /** Ends the app and starts it again, with its storage. */
+  /** Lets the store finish saving, then ends the app and starts it again. */
   async relaunch() {
+    await this.page.evaluate(async (tickCount) => {
+      for (let tick = 0; tick < tickCount; tick += 1)
+        await new Promise((resolve) => setTimeout(resolve));
+    }, PERSIST_TICK_COUNT);
     await this.page.reload();
     await expect(this.getMap()).toBeVisible();
   }

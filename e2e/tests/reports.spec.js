@@ -56,6 +56,25 @@ test('Acceptance check 8: duplicate report', async ({ device, database }) => {
   await expect.poll(() => database.listAddedRows('reports')).toHaveLength(1);
 });
 
+test('the server refuses a duplicate of a report that the phone has lost', async ({
+  device,
+  page,
+}) => {
+  await device.launchOnDetail(ELK_CREEK);
+  await device.sendReport('Fee wrong');
+  await expect(device.getText('1 open report')).toBeVisible();
+  await page.addInitScript(() => localStorage.removeItem('persist:submissions'));
+  await device.relaunch();
+  await device.openTab('List');
+  await device.openDetail(ELK_CREEK);
+
+  await device.openReportForm('Fee wrong');
+  await device.pressButton('Send report');
+
+  await expect(device.getText('You already reported this today.')).toBeVisible();
+  expect(device.network.listQueries('POST /reports')).toHaveLength(2);
+});
+
 test('a dragged pin is stored as the proposed location', async ({ device, database }) => {
   await device.launchOnDetail(ELK_CREEK);
   await device.openReportForm('Location wrong');
