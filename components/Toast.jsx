@@ -9,15 +9,12 @@ import AppText from './AppText';
 
 const DURATION_MS = 5000;
 
-export default function Toast() {
+function ToastMessage({ message, isVisible }) {
   const dispatch = useDispatch();
-  const { message, isVisible, showCount } = useSelector((state) => state.toast);
   useAnnouncement(isVisible ? message : null);
 
   return (
-    // The key restarts the timer when a message replaces one that is still showing.
     <Snackbar
-      key={showCount}
       visible={isVisible}
       duration={DURATION_MS}
       onDismiss={() => dispatch(toastHidden())}
@@ -31,6 +28,12 @@ export default function Toast() {
       </AppText>
     </Snackbar>
   );
+}
+
+export default function Toast() {
+  const { message, isVisible, showCount } = useSelector((state) => state.toast);
+  // The key restarts the timer and the announcement, even for a repeated message.
+  return <ToastMessage key={showCount} message={message} isVisible={isVisible} />;
 }
 
 const styles = StyleSheet.create({

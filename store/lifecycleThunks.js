@@ -74,7 +74,8 @@ export function handleForeground() {
 
     if ((await dispatch(refreshPermission())) !== 'granted') return;
     const wasUnavailable =
-      previousDevice.permission !== 'granted' || previousDevice.locationStatus === 'services_off';
+      previousDevice.permission !== 'granted' ||
+      ['services_off', 'timed_out'].includes(previousDevice.locationStatus);
     const isLocating = getState().device.locationStatus === 'locating';
     if (!isLocating) await dispatch(wasUnavailable ? locateTraveler() : updatePosition());
   };

@@ -4,6 +4,7 @@ import { Divider } from 'react-native-paper';
 import { formatLevel } from '../../helpers/labels';
 import { formatFreshness, isClosedStatus } from '../../helpers/reliability';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenNow } from '../../hooks/useOpenNow';
 import { colors, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -46,12 +47,13 @@ function FactorRow({ label, points, isBase }) {
 export default function ScoreCard({ result }) {
   const { reliability } = result;
   const openNow = useOpenNow(result);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
-      <View style={styles.header}>
+      <View style={isLargeText ? styles.stackedHeader : styles.header}>
         <FillingRing reliability={reliability} />
-        <View style={[styles.flexible, styles.verdict]}>
+        <View style={[styles.verdict, !isLargeText && styles.flexible]}>
           <AppText variant="subheading">{formatLevel(reliability)}</AppText>
           <View style={styles.statusRow}>
             <StatusBadge reliability={reliability} openNow={openNow} />
@@ -80,6 +82,7 @@ export default function ScoreCard({ result }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stackedHeader: { gap: spacing.sm },
   flexible: { flex: 1 },
   verdict: { gap: spacing.xs },
   statusRow: {

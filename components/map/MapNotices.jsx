@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocationNotice } from '../../hooks/useLocationNotice';
 import { useEmptyNotice, useStatusNotice } from '../../hooks/useSearchNotices';
 import { selectHasAreaData } from '../../store/selectors';
@@ -20,6 +21,12 @@ function selectProgressText(state) {
   if (state.device.locationStatus === 'locating') return 'Finding your location…';
   const isLoading = state.search.status === 'loading' && !selectHasAreaData(state);
   return isLoading ? 'Finding stations…' : null;
+}
+
+/** At large text sizes the detail is left out: the banner would cover the map, and cannot scroll. */
+function MapBanner({ notice }) {
+  const detail = useIsLargeText() ? null : notice.detail;
+  return <Banner {...notice} detail={detail} style={floatingShadow} />;
 }
 
 /** What floats under the filters: "Search this area", progress, and the current notices. */
@@ -58,8 +65,8 @@ export default function MapNotices({ isPanned, onSearchHere }) {
           </AppText>
         </View>
       )}
-      {statusNotice && <Banner {...statusNotice} style={floatingShadow} />}
-      {advice && <Banner {...advice} style={floatingShadow} />}
+      {statusNotice && <MapBanner notice={statusNotice} />}
+      {advice && <MapBanner notice={advice} />}
     </View>
   );
 }

@@ -16,6 +16,9 @@ export default function NoteField({ value, onChange, error, onFocus, onBlur }) {
   const characterCount = countCharacters(value);
   return (
     <>
+      <AppText variant="secondary" color={colors.secondaryText} style={styles.label}>
+        Note (only moderators read it)
+      </AppText>
       <View style={[styles.field, error && styles.invalidField]}>
         <TextInput
           aria-label="Note"
@@ -30,14 +33,9 @@ export default function NoteField({ value, onChange, error, onFocus, onBlur }) {
           onBlur={onBlur}
           style={styles.input}
         />
-        <View style={styles.footer}>
-          <AppText variant="caption" color={colors.secondaryText} style={styles.hint}>
-            Only moderators read notes
-          </AppText>
-          <AppText variant="caption" color={getCounterColor(characterCount)}>
-            {characterCount} / {MAX_NOTE_LENGTH}
-          </AppText>
-        </View>
+        <AppText variant="caption" color={getCounterColor(characterCount)} style={styles.counter}>
+          {characterCount} / {MAX_NOTE_LENGTH}
+        </AppText>
       </View>
       <FieldError message={error} />
     </>
@@ -45,6 +43,7 @@ export default function NoteField({ value, onChange, error, onFocus, onBlur }) {
 }
 
 const styles = StyleSheet.create({
+  label: { marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
   field: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
@@ -63,6 +62,5 @@ const styles = StyleSheet.create({
     color: colors.text,
     textAlignVertical: 'top',
   },
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  hint: { flex: 1 },
+  counter: { textAlign: 'right' },
 });

@@ -5,6 +5,7 @@ import { formatDistance } from '../../helpers/distance';
 import { describeResult, formatLevel } from '../../helpers/labels';
 import { formatFreshness, getTone } from '../../helpers/reliability';
 import { formatSummaryLine } from '../../helpers/station';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenNow } from '../../hooks/useOpenNow';
 import { selectUnits } from '../../store/selectors';
 import { colors, spacing } from '../../theme';
@@ -19,16 +20,17 @@ export default function StationSummary({ result, style, onPress }) {
   const { station, reliability, distanceMiles } = result;
   const units = useSelector(selectUnits);
   const openNow = useOpenNow(result);
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
       aria-label={describeResult(result, openNow, units)}
       style={style}
-      contentStyle={styles.summary}
+      contentStyle={[styles.summary, isLargeText && styles.stackedSummary]}
       onPress={onPress}
     >
       <ScoreRing reliability={reliability} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.textsBesideRing]}>
         <View style={styles.titleRow}>
           <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
             {station.title}
@@ -57,7 +59,9 @@ export default function StationSummary({ result, style, onPress }) {
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
-  texts: { flex: 1, gap: 2 },
+  stackedSummary: { flexDirection: 'column' },
+  texts: { gap: 2 },
+  textsBesideRing: { flex: 1 },
   // At large text sizes, the distance wraps below the title instead of squeezing it.
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexBasis: '62%' },
