@@ -35,7 +35,8 @@ export function isWithinLastDay(instant, now) {
 export function formatAge(ageInDays) {
   if (ageInDays === 0) return 'today';
   if (ageInDays === 1) return 'yesterday';
-  return moment.duration(-ageInDays, 'days').humanize(true);
+  // By default, 11 months read as a year, beside a factor that says "in the last year".
+  return moment.duration(-ageInDays, 'days').humanize(true, { M: 13 });
 }
 
 export function formatDate(date, today) {

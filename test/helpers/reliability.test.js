@@ -48,6 +48,7 @@ describe('freshness', () => {
     [{ checkDate: getPastDate(1) }, 'Checked yesterday'],
     [{ checkDate: getPastDate(30) }, 'Checked 1 month ago'],
     [{ checkDate: getPastDate(91) }, 'Checked 3 months ago'],
+    [{ checkDate: getPastDate(340) }, 'Checked 11 months ago'],
     [{ checkDate: getPastDate(400) }, 'Checked 1 year ago'],
     [{ sourceUpdatedAt: '2023-06-01T18:00:00Z' }, 'Updated 3 years ago'],
     [{ confirmedOn: getPastDate(2) }, 'Confirmed 2 days ago'],
