@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { renderDetail } from '../support/renderDetail';
-import { press, queryButton } from '../support/userActions';
+import { getAnnouncements, press, queryButton } from '../support/userActions';
 
 const STATION = {
   title: 'Café & Dump #2 (Rivière)',
@@ -64,6 +64,17 @@ test.each([
   await press(label);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a repeated failure is announced again', async () => {
+  const { phone } = await renderDetail(STATION);
+  phone.linking.openUrl.mockRejectedValue(new Error('No handler'));
+
+  await press('Website');
+  await press('Website');
+
+  const message = 'Couldn’t open the website.';
+  expect(getAnnouncements().slice(-2)).toEqual([message, message]);
 });
 
 test.each([
