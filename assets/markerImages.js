@@ -11,7 +11,7 @@ import { MARKER_SOURCES } from './markers';
 const imagesByName = {};
 
 function getImage(name, layout) {
-  imagesByName[name] ??= { source: MARKER_SOURCES[name], ...layout };
+  imagesByName[name] ??= { name, source: MARKER_SOURCES[name], ...layout };
   return imagesByName[name];
 }
 

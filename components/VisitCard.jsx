@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -30,7 +30,8 @@ export default function VisitCard() {
 
   function openReportForm() {
     closeCard();
-    navigation.navigate('ReportIssue', { station: visit.station });
+    // A push, because navigating would hand this station to a form that is open for another.
+    navigation.dispatch(StackActions.push('ReportIssue', { station: visit.station }));
   }
 
   return (

@@ -1,8 +1,8 @@
 import Supercluster from 'supercluster';
 
+import { TILE_SIZE } from './camera';
 import { getTone } from './reliability';
 
-const TILE_SIZE = 256;
 const CLUSTER_RADIUS_DP = 34;
 const MAX_CLUSTER_ZOOM = 15;
 const ZOOM_STEP = 0.25;
@@ -20,7 +20,11 @@ export function getLonDelta(zoom, mapWidth) {
 }
 
 function createClusterIndex(results, radius) {
-  const points = results.map((result) => ({
+  // In order of id, the markers keep their order when distances change, so none is re-inserted.
+  const orderedResults = [...results].sort((first, second) =>
+    first.station.id < second.station.id ? -1 : 1,
+  );
+  const points = orderedResults.map((result) => ({
     type: 'Feature',
     geometry: { type: 'Point', coordinates: [result.station.lon, result.station.lat] },
     properties: { result },

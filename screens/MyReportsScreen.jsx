@@ -12,7 +12,7 @@ import ScreenTitle from '../components/ScreenTitle';
 import SubmissionCard from '../components/settings/SubmissionCard';
 import { MESSAGES } from '../helpers/messages';
 import { useRefreshOnFocus } from '../hooks/useRefreshOnFocus';
-import { syncSubmissions } from '../store/queueThunks';
+import { refreshSubmissions } from '../store/queueThunks';
 import { selectSubmissions } from '../store/selectors';
 import { withdrawSubmission } from '../store/submissionThunks';
 import { spacing } from '../theme';
@@ -29,7 +29,7 @@ export default function MyReportsScreen() {
   const dispatch = useDispatch();
   const submissions = useSelector(selectSubmissions);
   const { status, refresh } = useRefreshOnFocus(
-    useCallback(() => dispatch(syncSubmissions()), [dispatch]),
+    useCallback(() => dispatch(refreshSubmissions()), [dispatch]),
   );
   const [withdrawal, setWithdrawal] = useState({ submission: null, isConfirming: false });
 

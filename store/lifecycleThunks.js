@@ -1,6 +1,6 @@
 import { deviceChanged } from './deviceSlice';
 import { locateTraveler, refreshPermission, updatePosition } from './locationThunks';
-import { processQueue } from './queueThunks';
+import { processQueue, processUntriedQueue } from './queueThunks';
 import { reloadSearch } from './searchThunks';
 import { settingsChanged } from './settingsSlice';
 import { submissionRemoved } from './submissionsSlice';
@@ -88,6 +88,6 @@ export function handleMinuteTick() {
     const { device, search } = getState();
     if (!device.isOnline) return;
     if (search.status === 'offline') dispatch(reloadSearch());
-    dispatch(processQueue());
+    dispatch(processUntriedQueue());
   };
 }

@@ -86,6 +86,14 @@ export function processQueue() {
   };
 }
 
+/** Runs the queue unless that would spend another try of a submission that has already failed. */
+export function processUntriedQueue() {
+  return (dispatch, getState) => {
+    const submission = findNextSubmission(getState());
+    if (submission?.isWithdrawn || submission?.attemptCount === 0) dispatch(processQueue());
+  };
+}
+
 /** Reads this device's submissions from the server. Resolves to `loaded`, `offline` or `busy`. */
 export function syncSubmissions() {
   return (dispatch, getState, { api, runSerially }) =>
@@ -112,4 +120,13 @@ export function syncSubmissions() {
         return getFailureStatus(error);
       }
     });
+}
+
+/** Like syncSubmissions. A reply proves the connection, so it is worth another try of the queue. */
+export function refreshSubmissions() {
+  return async (dispatch) => {
+    const status = await dispatch(syncSubmissions());
+    if (status === 'loaded') await dispatch(processQueue());
+    return status;
+  };
 }

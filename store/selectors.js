@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { containsPoint } from '../helpers/area';
+import { containsArea, containsPoint } from '../helpers/area';
 import { getStartOfDay, isWithinLastDay, toLocalDate } from '../helpers/dates';
 import { getDistanceMiles, resolveUnits } from '../helpers/distance';
 import { computeReliability } from '../helpers/reliability';
@@ -88,7 +88,16 @@ export function selectHasAreaData(state) {
   return selectSavedTime(state) !== null;
 }
 
-export const selectIsEmpty = (state) => selectHasAreaData(state) && selectMatchCount(state) === 0;
+/** True while loading an area that the cache holds only in part, or not at all. */
+export function selectIsAwaitingArea({ search, stationCache }) {
+  return (
+    search.status === 'loading' &&
+    !stationCache.areas.some((savedArea) => containsArea(savedArea, search.area))
+  );
+}
+
+export const selectIsEmpty = (state) =>
+  selectHasAreaData(state) && !selectIsAwaitingArea(state) && selectMatchCount(state) === 0;
 
 function selectScoredStation(state, stationId) {
   const station = selectStationsById(state)[stationId];

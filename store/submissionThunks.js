@@ -27,9 +27,17 @@ const TOASTS = {
   },
 };
 
+/** Resolves to null once the state is stored, or to the reason why it is not. */
+function saveOrExplain() {
+  return async (dispatch, getState, { saveState, isStorageReadable }) => {
+    if (await saveState()) return null;
+    return isStorageReadable() ? MESSAGES.storageFailed : MESSAGES.storageUnreadable;
+  };
+}
+
 /** Saves and sends a submission. Resolves to null, or to the reason why it was not accepted. */
 function submit(station, fields) {
-  return async (dispatch, getState, { createId, saveState, haptics }) => {
+  return async (dispatch, getState, { createId, haptics }) => {
     const { settings, submissions } = getState();
     const draft = createSubmission({
       ...fields,
@@ -44,9 +52,10 @@ function submit(station, fields) {
     }
 
     dispatch(submissionAdded(draft));
-    if (!(await saveState())) {
+    const storageFailure = await dispatch(saveOrExplain());
+    if (storageFailure) {
       dispatch(submissionRemoved(draft.id));
-      return MESSAGES.storageFailed;
+      return storageFailure;
     }
 
     await resolveWithin(dispatch(processQueue()), SEND_WAIT_MS);
@@ -94,11 +103,12 @@ export function retrySubmission(id) {
 
 /** Hides the submission at once. It stays in the queue until the server has deleted it too. */
 export function withdrawSubmission(id) {
-  return async (dispatch, getState, { saveState }) => {
+  return async (dispatch) => {
     dispatch(submissionChanged({ id, isWithdrawn: true }));
-    if (!(await saveState())) {
+    const storageFailure = await dispatch(saveOrExplain());
+    if (storageFailure) {
       dispatch(submissionChanged({ id, isWithdrawn: false }));
-      dispatch(toastShown(MESSAGES.storageFailed));
+      dispatch(toastShown(storageFailure));
       return;
     }
     await dispatch(processQueue());

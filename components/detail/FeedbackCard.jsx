@@ -11,11 +11,10 @@ import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 
-function getPrompt({ freshness }) {
+function getPrompt({ freshness, openReports }) {
   const request = 'Tell the next traveler what you found.';
-  return freshness === 'stale'
-    ? `No one has checked this station in over a year. ${request}`
-    : request;
+  const isUnvisited = freshness === 'stale' && openReports.length === 0;
+  return isUnvisited ? `No one has checked this station in over a year. ${request}` : request;
 }
 
 /** Calls `onAnswer` when the traveler has confirmed, or goes to report an issue. */

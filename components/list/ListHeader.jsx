@@ -3,18 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { describeSearch } from '../../helpers/labels';
+import { MESSAGES } from '../../helpers/messages';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useStatusNotice } from '../../hooks/useSearchNotices';
 import {
   selectArea,
   selectDistanceOrigin,
   selectHasAreaData,
+  selectIsAwaitingArea,
   selectMatchCount,
   selectUnits,
 } from '../../store/selectors';
 import { spacing } from '../../theme';
 import Banner from '../Banner';
 import IconButton from '../IconButton';
+import ProgressPill from '../ProgressPill';
 import ScreenTitle from '../ScreenTitle';
 import FilterChips from '../search/FilterChips';
 import SortToggle from './SortToggle';
@@ -25,7 +28,8 @@ function selectSubtitle(state) {
   return describeSearch({
     area,
     origin: selectDistanceOrigin(state),
-    matchCount: selectHasAreaData(state) ? selectMatchCount(state) : null,
+    matchCount:
+      selectHasAreaData(state) && !selectIsAwaitingArea(state) ? selectMatchCount(state) : null,
     units: selectUnits(state),
   });
 }
@@ -36,6 +40,9 @@ export default function ListHeader() {
   const isPhone = !useIsTablet();
   const subtitle = useSelector(selectSubtitle);
   const hasAreaData = useSelector(selectHasAreaData);
+  const hasPartialRows = useSelector(
+    (state) => selectIsAwaitingArea(state) && selectMatchCount(state) > 0,
+  );
   const statusNotice = useStatusNotice();
 
   return (
@@ -54,6 +61,7 @@ export default function ListHeader() {
         <SortToggle />
       </View>
       {isPhone && <FilterChips />}
+      {isPhone && hasPartialRows && <ProgressPill text={MESSAGES.findingStations} />}
       {isPhone && hasAreaData && statusNotice && (
         <Banner {...statusNotice} isSilent style={styles.inset} />
       )}

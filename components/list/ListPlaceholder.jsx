@@ -25,7 +25,7 @@ export default function ListPlaceholder() {
   const isOnline = useSelector((state) => state.device.isOnline);
   const chooseTown = { label: 'Choose a town', onPress: () => navigation.navigate('PlaceSearch') };
 
-  const notice = emptyNotice ?? statusNotice ?? locationNotice;
+  const notice = emptyNotice ?? (isWaiting ? null : (statusNotice ?? locationNotice));
   if (notice) {
     const needsAction = isOnline && !notice.actions?.length;
     return (

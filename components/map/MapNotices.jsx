@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import { MESSAGES } from '../../helpers/messages';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocationNotice } from '../../hooks/useLocationNotice';
 import { useEmptyNotice, useStatusNotice } from '../../hooks/useSearchNotices';
-import { selectHasAreaData } from '../../store/selectors';
-import { colors, floatingShadow, radii, spacing } from '../../theme';
+import { selectIsAwaitingArea } from '../../store/selectors';
+import { floatingShadow, spacing } from '../../theme';
 import AppButton from '../AppButton';
-import AppText from '../AppText';
 import Banner from '../Banner';
+import ProgressPill from '../ProgressPill';
 
 const CONTINENT_HINT = {
   icon: 'compass-outline',
@@ -19,8 +19,7 @@ const CONTINENT_HINT = {
 
 function selectProgressText(state) {
   if (state.device.locationStatus === 'locating') return 'Finding your location…';
-  const isLoading = state.search.status === 'loading' && !selectHasAreaData(state);
-  return isLoading ? 'Finding stations…' : null;
+  return selectIsAwaitingArea(state) ? MESSAGES.findingStations : null;
 }
 
 /** At large text sizes the detail is left out: the banner would cover the map, and cannot scroll. */
@@ -52,19 +51,7 @@ export default function MapNotices({ isPanned, onSearchHere }) {
           onPress={onSearchHere}
         />
       )}
-      {progressText && (
-        <View
-          accessible
-          role="progressbar"
-          aria-label={progressText}
-          style={[styles.pill, styles.progress]}
-        >
-          <ActivityIndicator size={18} />
-          <AppText variant="secondaryStrong" style={styles.progressText}>
-            {progressText}
-          </AppText>
-        </View>
-      )}
+      {progressText && <ProgressPill text={progressText} style={floatingShadow} />}
       {statusNotice && <MapBanner notice={statusNotice} />}
       {advice && <MapBanner notice={advice} />}
     </View>
@@ -74,14 +61,4 @@ export default function MapNotices({ isPanned, onSearchHere }) {
 const styles = StyleSheet.create({
   notices: { gap: spacing.sm, marginHorizontal: spacing.lg, pointerEvents: 'box-none' },
   pill: { alignSelf: 'center', ...floatingShadow },
-  progress: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-  },
-  progressText: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import {
   getRefusalMessage,
   getSubmissionType,
   isWithdrawable,
+  MAX_ATTEMPT_COUNT,
   needsManualRetry,
 } from '../../helpers/submissions';
 import { usePendingAction } from '../../hooks/usePendingAction';
@@ -46,7 +47,7 @@ function describeState(submission) {
     };
   }
   if (needsManualRetry(submission)) {
-    return { ...STATES.pending_send, hint: 'It didn’t send after 3 tries.' };
+    return { ...STATES.pending_send, hint: `It didn’t send after ${MAX_ATTEMPT_COUNT} tries.` };
   }
   return STATES[submission.state];
 }

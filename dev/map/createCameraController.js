@@ -10,7 +10,7 @@ import {
   MIN_ZOOM,
   projectPosition,
   TILE_SIZE,
-} from '../../services/map/camera';
+} from '../../helpers/camera';
 import { getPositionAt, getZoom } from './frame';
 
 const ANIMATION_DURATION_MS = 400;

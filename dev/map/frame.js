@@ -1,4 +1,4 @@
-import { projectPosition, TILE_SIZE, unprojectPoint } from '../../services/map/camera';
+import { projectPosition, TILE_SIZE, unprojectPoint } from '../../helpers/camera';
 
 /**
  * A frame places the world on the screen: `{k, x, y}` is d3-zoom's transform, where k is the

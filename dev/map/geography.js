@@ -6,7 +6,7 @@ import { feature, mesh } from 'topojson-client';
 import unitedStates from 'us-atlas/counties-10m.json';
 
 import gazetteer from '../../server/dumpscout/places/gazetteer.json';
-import { projectPosition } from '../../services/map/camera';
+import { projectPosition } from '../../helpers/camera';
 import { createShape } from './shapes';
 
 // The same world coordinates as projectPosition. d3 also cuts shapes at the antimeridian.

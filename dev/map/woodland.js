@@ -1,7 +1,7 @@
 // Invented data: woodland is a threshold on noise, and matches no real forest.
 import { contours } from 'd3-contour';
 
-import { TILE_SIZE } from '../../services/map/camera';
+import { TILE_SIZE } from '../../helpers/camera';
 import { getWorldBounds, getZoom } from './frame';
 import { getNoise } from './noise';
 import { createShape } from './shapes';

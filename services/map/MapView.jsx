@@ -4,11 +4,11 @@ import NativeMapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { getUserDotImage } from '../../assets/markerImages';
 import { colors, getTint } from '../../theme';
-import { MAX_ZOOM, MIN_ZOOM } from './camera';
+import { MAX_ZOOM, MIN_ZOOM } from '../../helpers/camera';
 import { isCenteredOn, toCoordinate, toPosition, toRegion } from './coordinates';
 import MapMarker from './MapMarker';
 import { GOOGLE_MAP_STYLE, mapColors } from './mapStyle';
-import { useMapCamera } from './useMapCamera';
+import { useNativeCamera } from './useNativeCamera';
 
 const FIXED_MAP_PROPS = {
   provider: PROVIDER_GOOGLE,
@@ -46,7 +46,7 @@ export default function MapView({
 }) {
   const mapRef = useRef(null);
   const pressedPositionRef = useRef(null);
-  const camera = useMapCamera({
+  const camera = useNativeCamera({
     mapRef,
     initialRegion,
     padding: { top, bottom },

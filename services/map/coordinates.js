@@ -1,4 +1,4 @@
-import { wrapLongitude } from './camera';
+import { wrapLongitude } from '../../helpers/camera';
 
 export function toCoordinate({ lat, lon }) {
   return { latitude: lat, longitude: lon };

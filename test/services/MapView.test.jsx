@@ -1,6 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Image, Platform } from 'react-native';
 import NativeMapView, { Circle, Marker } from 'react-native-maps';
 
 import { getPinImage, getUserDotImage } from '../../assets/markerImages';
@@ -255,14 +255,38 @@ describe('MapMarker', () => {
     return getHostElement('draggable');
   }
 
-  test("passes a static image through the platform's own prop", () => {
-    renderMarker();
+  const getMarkerProps = () => screen.UNSAFE_getByType(Marker).props;
 
-    expect(screen.UNSAFE_getByType(Marker).props).toMatchObject({
-      [Platform.select({ ios: 'icon', android: 'image' })]: image.source,
-      tracksViewChanges: false,
+  if (Platform.OS === 'android') {
+    test('passes a static image', () => {
+      renderMarker();
+
+      expect(getMarkerProps()).toMatchObject({ image: image.source, tracksViewChanges: false });
     });
-  });
+  } else {
+    test('draws the image as a child view of its size', () => {
+      renderMarker();
+
+      expect(screen.UNSAFE_getByType(Image).props).toMatchObject({
+        source: image.source,
+        style: { width: image.width, height: image.height },
+      });
+    });
+
+    test('takes snapshots while the image loads', () => {
+      renderMarker();
+
+      expect(getMarkerProps().tracksViewChanges).toBe(true);
+    });
+
+    test('stops taking snapshots once the image has loaded', async () => {
+      renderMarker();
+
+      fireEvent(screen.UNSAFE_getByType(Image), 'load');
+
+      await waitFor(() => expect(getMarkerProps().tracksViewChanges).toBe(false));
+    });
+  }
 
   test('reports a press', () => {
     const onPress = jest.fn();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { fitCamera, getViewport, getVisibleRegion } from '../../services/map/camera';
+import { fitCamera, getViewport, getVisibleRegion } from '../../helpers/camera';
 
 const createDouble = (min, max) => fc.double({ min, max, noNaN: true });
 

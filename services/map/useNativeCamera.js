@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { fitCamera, getViewport, getVisibleRegion } from './camera';
+import { fitCamera, getViewport, getVisibleRegion } from '../../helpers/camera';
 import { toCoordinate } from './coordinates';
 
 const ANIMATION_DURATION_MS = 400;
@@ -14,7 +14,7 @@ function toNativeCamera(camera) {
  * Positions the native map. The camera is computed here because Android fits `initialRegion`
  * before it applies the padding, and iOS drops a new region while the map is moving.
  */
-export function useMapCamera({ mapRef, initialRegion, padding, onFirstLayout }) {
+export function useNativeCamera({ mapRef, initialRegion, padding, onFirstLayout }) {
   const [initialCamera, setInitialCamera] = useState(null);
   const sizeRef = useRef(null);
   const isReadyRef = useRef(false);
