@@ -62,6 +62,22 @@ async def test_response_is_what_the_station_model_would_write(client, database, 
     assert station == Station.model_validate(station).model_dump(mode="json")
 
 
+@pytest.mark.parametrize(
+    ("insert_row", "field"),
+    [
+        (insert_report, "reports"),
+        (insert_confirmation, "confirmedOn"),
+        (insert_override, "statusOverride"),
+    ],
+)
+async def test_shows_new_activity_at_once(client, database, stored_stations, insert_row, field):
+    assert not (await get_nearest_station(client))[field]
+
+    insert_row(database)
+
+    assert (await get_nearest_station(client))[field]
+
+
 async def test_includes_current_reports_confirmations_and_override(
     client, database, stored_stations
 ):
