@@ -1,4 +1,3 @@
-import { getFailureStatus } from '../api/errors';
 import { toLocalDate } from '../helpers/dates';
 import { MESSAGES } from '../helpers/messages';
 import { resolveWithin } from '../helpers/promises';
@@ -8,7 +7,6 @@ import {
   hasDuplicate,
   isPending,
 } from '../helpers/submissions';
-import { allDataDeleted } from './actions';
 import { processQueue } from './queueThunks';
 import { submissionAdded, submissionChanged, submissionRemoved } from './submissionsSlice';
 import { toastShown } from './toastSlice';
@@ -113,25 +111,4 @@ export function withdrawSubmission(id) {
     }
     await dispatch(processQueue());
   };
-}
-
-/**
- * Deletes on the server first: the deviceId is the only way to delete its reports, so it is kept
- * until that succeeds. Resolves to `deleted`, `offline`, `busy`, `storage_unreadable` or
- * `storage_failed`.
- */
-export function deleteAllData() {
-  return (dispatch, getState, { api, createId, isStorageReadable, runSerially, saveState }) =>
-    runSerially(async () => {
-      if (!isStorageReadable()) return 'storage_unreadable';
-      const { device, settings } = getState();
-      if (device.isOnline === false) return 'offline';
-      try {
-        await api.deleteDevice(settings.deviceId);
-      } catch (error) {
-        return getFailureStatus(error);
-      }
-      dispatch(allDataDeleted(createId()));
-      return (await saveState()) ? 'deleted' : 'storage_failed';
-    });
 }

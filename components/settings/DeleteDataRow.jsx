@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { usePendingAction } from '../../hooks/usePendingAction';
-import { deleteAllData } from '../../store/submissionThunks';
+import { deleteAllData } from '../../store/dataDeletionThunks';
 import { toastShown } from '../../store/toastSlice';
 import AppDialog from '../AppDialog';
 import ListRow from '../ListRow';

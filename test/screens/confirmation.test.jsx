@@ -8,6 +8,7 @@ import {
   leaveAndReturn,
   press,
   queryButton,
+  typeText,
 } from '../support/userActions';
 import { renderApp } from '../support/renderApp';
 
@@ -31,6 +32,21 @@ describe('"It worked"', () => {
     expect(getAnnouncements().at(-1)).toBe('Confirmed. Thanks for helping other travelers.');
     expect(queryButton('It worked')).toBeNull();
   });
+
+  test.each([
+    [[], 'No one has checked this station in over a year. Tell the next traveler what you found.'],
+    [[{ type: 'fee_wrong' }], 'Tell the next traveler what you found.'],
+  ])(
+    'on a stale station with the reports %j, the prompt is "%s"',
+    async (reports, expectedPrompt) => {
+      const prepare = ({ server }) =>
+        reports.forEach((report) => server.database.addReport(report));
+
+      await renderDetail({ checkDate: '2024-06-01' }, { prepare });
+
+      expect(screen.getByText(expectedPrompt)).toBeVisible();
+    },
+  );
 
   test('is queued offline', async () => {
     const app = await renderDetail();
@@ -74,6 +90,18 @@ describe('the question after Directions', () => {
 
     expect(screen.getByRole('heading', { name: 'What’s wrong?' })).toBeVisible();
     expect(screen.getByText('Elk Creek Campground')).toBeVisible();
+  });
+
+  test('"Report issue" does not take over a form that is already open', async () => {
+    await renderDetail();
+    await press('Directions');
+    await press('Report issue');
+    await typeText('Note', 'An earlier draft');
+    await leaveAndReturn(() => jest.setSystemTime(Date.now() + 30 * MINUTE_MS));
+
+    await press('Report issue');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 
   test('"Didn’t go" closes it and sends nothing', async () => {

@@ -141,6 +141,17 @@ describe('without rows', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading stations' })).toBeVisible();
   });
 
+  test('a partly saved area is not called empty before its reply', async () => {
+    const { server } = await renderList();
+    await press('Free only', 'checkbox');
+    server.delayReplies(5000);
+
+    await press('Widen to 50 mi');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading stations' })).toBeVisible();
+    expect(screen.queryByText(EMPTY_TEXT)).toBeNull();
+  });
+
   test('a failed search is not shown as an empty area', async () => {
     await renderList({ prepare: ({ server }) => server.injectFault('rate_limited') });
 

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../../helpers/dates';
 import { DEVICE_ID } from '../support/createPhone';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
 import { renderDetail } from '../support/renderDetail';
 import {
   getButton,
@@ -94,9 +93,8 @@ describe('a queued submission', () => {
     const app = await renderWithQueuedConfirmation();
     app.server.injectFault('unavailable', { route: 'POST /confirmations', count: 3 });
     await app.setOnline(true);
-    await advanceTime(MINUTE_MS);
     expect(queryButton('Retry')).toBeNull();
-    await advanceTime(MINUTE_MS);
+    await pullToRefresh();
 
     await press('Retry');
 

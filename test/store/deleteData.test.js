@@ -1,7 +1,8 @@
 import { openDirections } from '../../store/linkThunks';
 import { searchPlace } from '../../store/searchThunks';
 import { settingsChanged } from '../../store/settingsSlice';
-import { confirmStation, deleteAllData } from '../../store/submissionThunks';
+import { deleteAllData } from '../../store/dataDeletionThunks';
+import { confirmStation } from '../../store/submissionThunks';
 import { DEVICE_ID } from '../support/createPhone';
 import { createStation } from '../support/factories';
 import { advanceTime, RAPID_CITY, startStore } from '../support/startStore';

@@ -1,5 +1,6 @@
 import { syncSubmissions } from '../../store/queueThunks';
-import { deleteAllData, withdrawSubmission } from '../../store/submissionThunks';
+import { deleteAllData } from '../../store/dataDeletionThunks';
+import { withdrawSubmission } from '../../store/submissionThunks';
 import { startStore } from '../support/startStore';
 
 const getIds = (items) => items.map(({ id }) => id);

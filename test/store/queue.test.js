@@ -11,11 +11,17 @@ async function tickMinutes(app, count) {
   for (let index = 0; index < count; index += 1) await app.run(handleMinuteTick());
 }
 
+async function reconnect(app) {
+  await app.setOnline(false);
+  await app.setOnline(true);
+}
+
 async function startWithExhaustedReport() {
   const app = await startStore();
   app.server.injectFault('unavailable', { count: 3 });
   await app.sendReport();
-  await tickMinutes(app, 2);
+  await reconnect(app);
+  await reconnect(app);
   return app;
 }
 
@@ -62,7 +68,7 @@ test('a lost reply makes no second report', async () => {
   app.server.injectFault('lost_reply', { count: 1 });
   await app.sendReport();
 
-  await tickMinutes(app, 1);
+  await reconnect(app);
 
   expect(app.getSubmissions()).toMatchObject([{ state: 'submitted' }]);
   expect(app.database.reports).toHaveLength(1);
@@ -92,6 +98,26 @@ describe('tries', () => {
     expect(app.getSubmissions()).toMatchObject([{ attemptCount: 0 }]);
   });
 
+  test('time spent connected with no data passing counts no further tries', async () => {
+    const app = await startStore();
+    app.server.injectFault('unreachable');
+    await app.sendReport();
+
+    await tickMinutes(app, 3);
+
+    expect(app.getSubmissions()).toMatchObject([{ attemptCount: 1 }]);
+  });
+
+  test('a report is sent within a minute of a Wi-Fi login', async () => {
+    const app = await startStore();
+    app.server.injectFault('login_page', { count: 1 });
+    await app.sendReport();
+
+    await tickMinutes(app, 1);
+
+    expect(app.getSubmissions()).toMatchObject([{ state: 'submitted' }]);
+  });
+
   test('a Wi-Fi login page counts no tries', async () => {
     const app = await startStore();
     app.server.injectFault('login_page');
@@ -105,7 +131,7 @@ describe('tries', () => {
   test('after three tries with one id, not even a restart sends it again', async () => {
     const app = await startWithExhaustedReport();
 
-    await tickMinutes(app, 1);
+    await reconnect(app);
     await app.restart();
 
     const [report] = app.getSubmissions();

@@ -1,14 +1,10 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isPending, needsManualRetry } from '../../helpers/submissions';
 import { handleMinuteTick } from '../../store/lifecycleThunks';
 import { syncSubmissions } from '../../store/queueThunks';
-import {
-  confirmStation,
-  deleteAllData,
-  retrySubmission,
-  withdrawSubmission,
-} from '../../store/submissionThunks';
+import { deleteAllData } from '../../store/dataDeletionThunks';
+import { confirmStation, retrySubmission, withdrawSubmission } from '../../store/submissionThunks';
 import { createStation } from '../support/factories';
 import { advanceTime, startStore } from '../support/startStore';
 import { resetClock } from '../support/testHooks';
@@ -88,8 +84,8 @@ const stepArbitrary = fc.record({
 async function drainQueue(app) {
   app.server.clearFaults();
   await waitForReplies();
+  await app.setOnline(false);
   await app.setOnline(true);
-  await app.run(handleMinuteTick());
   for (const { id } of app.getSubmissions().filter(needsManualRetry)) {
     await app.run(retrySubmission(id));
   }

@@ -158,6 +158,16 @@ describe('unreadable storage', () => {
     expect(app.getSubmissions()).toMatchObject([{ type: 'closed' }]);
   });
 
+  test('a report is refused with the advice to restart', async () => {
+    const app = await startWithData();
+    app.phone.storage.unreadableKeys = ['persist:submissions'];
+    await app.restart();
+
+    expect(await app.sendReport({ type: 'other' })).toBe(
+      'Couldn’t read DumpScout’s data on this phone. Restart the app and try again.',
+    );
+  });
+
   test('settings that failed to load do not cost the saved stations', async () => {
     const app = await startWithData();
     app.phone.storage.unreadableKeys = ['persist:settings'];
