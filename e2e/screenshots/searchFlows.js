@@ -85,6 +85,15 @@ export const RESULT_FLOWS = [
     },
   },
   {
+    'map-partly-saved': async (device) => {
+      await device.launchOnResults();
+      device.network.stall('GET /stations');
+      await device.chooseSetting('Search radius', '50 mi');
+      await device.openTab('Map');
+    },
+    'list-partly-saved': (device) => device.openTab('List'),
+  },
+  {
     'list-open-now': (device) => device.launchOnList(COTTONWOOD),
     'list-closed-now': async (device) => {
       await device.page.clock.setSystemTime(getLatestTime(MIDNIGHT_UTC_HOUR));

@@ -46,6 +46,17 @@ test('withdrawing a confirmation restores the score', async ({ device }) => {
   await expect(device.getSummary(CANYON)).toHaveAccessibleName(/score 35,/);
 });
 
+test('a stale station stops saying that no one has checked it after a report', async ({
+  device,
+}) => {
+  await device.launchOnDetail(CANYON);
+  await expect(device.getText(/^No one has checked this station/)).toBeVisible();
+
+  await device.sendReport('Fee wrong');
+
+  await expect(device.getText('Tell the next traveler what you found.')).toBeVisible();
+});
+
 test.describe('half an hour after Directions', () => {
   const question = `Did ${CANYON.title} work?`;
 
@@ -65,6 +76,15 @@ test.describe('half an hour after Directions', () => {
     await expect
       .poll(() => database.listAddedRows('confirmations'))
       .toMatchObject([{ station_id: CANYON.id }]);
+  });
+
+  test('"Report issue" on the visit card reports the station', async ({ device, database }) => {
+    await device.openReportForm('Closed');
+    await device.pressButton('Send report');
+
+    await expect
+      .poll(() => database.listAddedRows('reports'))
+      .toMatchObject([{ station_id: CANYON.id, type: 'closed' }]);
   });
 
   test('the visit card asks only once', async ({ device }) => {

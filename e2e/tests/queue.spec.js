@@ -1,7 +1,10 @@
 import { expect, test } from '../support/fixtures';
 import { ELK_CREEK } from '../support/samples';
 
-test.beforeEach(({ device }) => device.launchOnDetail(ELK_CREEK));
+test.beforeEach(async ({ device, page }) => {
+  await page.clock.install();
+  await device.launchOnDetail(ELK_CREEK);
+});
 
 test('Acceptance check 7: offline report queue', async ({ device, database }) => {
   await device.network.disconnect();
@@ -69,4 +72,16 @@ test('after three failed tries, the retry button sends the report', async ({ dev
   await device.pressButton('Retry');
 
   await expect(device.getText('Submitted')).toBeVisible();
+});
+
+test('a failed report keeps its tries until the server answers again', async ({ device, page }) => {
+  device.network.respondWithError('POST /reports', 503, 'database_unavailable');
+  await device.sendReport('Closed');
+  for (let minute = 0; minute < 3; minute += 1) await page.clock.fastForward('01:00');
+
+  device.network.restore('POST /reports');
+  await device.pressButton('See my reports');
+
+  await expect(device.getText('Submitted')).toBeVisible();
+  expect(device.network.listQueries('POST /reports')).toHaveLength(2);
 });

@@ -20,6 +20,34 @@ test('a report lowers the score at once', async ({ device }) => {
   await expect(device.getScore()).toHaveAccessibleName('Score 75 out of 100');
 });
 
+test('after a report, the new score is in view', async ({ device }) => {
+  await device.launchOnDetail(ELK_CREEK);
+
+  await device.sendReport('Fee wrong');
+
+  await expect(device.getScore()).toBeInViewport({ ratio: 1 });
+});
+
+test('a report is refused, with the reason, if storage cannot be read', async ({
+  device,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function getItemOrThrow(key) {
+      if (key === 'persist:submissions') throw new Error(`Cannot read ${key}.`);
+      return getItem.call(this, key);
+    };
+  });
+  await device.launchOnDetail(ELK_CREEK);
+
+  await device.openReportForm('Fee wrong');
+  await device.pressButton('Send report');
+
+  await expect(device.getText(/^Couldn’t read DumpScout’s data/)).toBeVisible();
+  expect(device.network.listEndpoints()).not.toContain('POST /reports');
+});
+
 test('the app and the server both accept a note of 500 emoji', async ({ device, database }) => {
   const note = '🚐'.repeat(500);
   await device.launchOnDetail(ELK_CREEK);

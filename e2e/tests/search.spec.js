@@ -79,3 +79,15 @@ test('Acceptance check 12: empty area', async ({ device }) => {
   const radii = device.network.listQueries('GET /stations').map((query) => query.radiusMiles);
   expect(radii).toEqual(['25', '50']);
 });
+
+test('a partly saved area shows progress, and no count, while it loads', async ({ device }) => {
+  await device.launchOnList(MEADOWLARK);
+  device.network.stall('GET /stations');
+
+  await device.chooseSetting('Search radius', '100 mi');
+  await device.openTab('List');
+
+  await expect(device.getText('Finding stations…')).toBeVisible();
+  await expect(device.getText('Within 100 mi of your location')).toBeVisible();
+  await expect(device.getSummary(MEADOWLARK)).toBeVisible();
+});
