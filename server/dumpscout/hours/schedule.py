@@ -43,7 +43,7 @@ def get_schedule(
     *,
     time_zone: str,
     is_facility_hours: bool,
-    is_seasonal: bool = False,
+    is_seasonal: bool,
     now: datetime,
 ) -> Schedule | None:
     """Return the periods from a day before `now` to a week after, or None if all are unknown.

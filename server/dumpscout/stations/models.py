@@ -17,6 +17,7 @@ class StationRow(Base):
     title: Mapped[str]
     opening_hours: Mapped[str | None]
     is_facility_hours: Mapped[bool]
+    is_seasonal: Mapped[bool]
     time_zone: Mapped[str]
     merged_ids: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # A serialized CachedFacts, which a search copies into its response without parsing.

@@ -21,6 +21,7 @@ class SearchRow(NamedTuple):
     facts_json: str
     opening_hours: str | None
     is_facility_hours: bool
+    is_seasonal: bool
     time_zone: str
     report_entries: list[ReportEntry] | None
     status_override: dict[str, Any] | None
@@ -53,6 +54,7 @@ def _build_statement() -> Select[*tuple[Any, ...]]:
             StationRow.facts_json,
             StationRow.opening_hours,
             StationRow.is_facility_hours,
+            StationRow.is_seasonal,
             StationRow.time_zone,
             select_report_entries(StationRow.id).label("report_entries"),
             override.scalar_subquery().label("status_override"),

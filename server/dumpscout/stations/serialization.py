@@ -32,6 +32,7 @@ def _serialize_live_fields(row: SearchRow, now: datetime) -> str:
             row.opening_hours,
             time_zone=row.time_zone,
             is_facility_hours=row.is_facility_hours,
+            is_seasonal=row.is_seasonal,
             now=now,
         ),
     ).model_dump_json()

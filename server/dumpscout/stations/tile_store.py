@@ -104,6 +104,7 @@ def _build_row(record: StationRecord, fetched_at: datetime) -> dict[str, Any]:
         "title": facts.title,
         "opening_hours": facts.opening_hours,
         "is_facility_hours": facts.is_facility_hours,
+        "is_seasonal": facts.is_seasonal,
         "time_zone": record.time_zone,
         "merged_ids": list(record.merged_ids),
         "facts_json": CachedFacts(**dict(facts), fetched_at=fetched_at).model_dump_json(),

@@ -22,6 +22,7 @@ def get_state_at_noon(station, today):
         station.opening_hours,
         time_zone="America/Denver",
         is_facility_hours=station.is_facility_hours,
+        is_seasonal=station.is_seasonal,
         now=now,
     )
     return [period.state for period in schedule.periods if period.starts_at <= now][-1]

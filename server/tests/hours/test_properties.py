@@ -28,6 +28,7 @@ def test_periods_are_ordered_and_alternate(value, day, is_facility_hours):
         value,
         time_zone="America/Denver",
         is_facility_hours=is_facility_hours,
+        is_seasonal=False,
         now=datetime.combine(day, time(12), UTC),
     )
 

@@ -12,9 +12,13 @@ def parse_local_time(text, time_zone=DENVER):
     return datetime.fromisoformat(text).replace(tzinfo=ZoneInfo(time_zone))
 
 
-def build_schedule(hours, now, *, time_zone=DENVER, is_facility_hours=False, **options):
+def build_schedule(hours, now, *, time_zone=DENVER, is_facility_hours=False, is_seasonal=False):
     return get_schedule(
-        hours, time_zone=time_zone, is_facility_hours=is_facility_hours, now=now, **options
+        hours,
+        time_zone=time_zone,
+        is_facility_hours=is_facility_hours,
+        is_seasonal=is_seasonal,
+        now=now,
     )
 
 

@@ -124,6 +124,12 @@ async def test_has_no_schedule_for_the_office_hours_of_a_campground(client, stor
     assert (await get_nearest_station(client))["schedule"] is None
 
 
+async def test_has_no_schedule_when_the_hours_omit_the_season(client, store_stations):
+    await store_stations(build_record("node/1", opening_hours="24/7", is_seasonal=True))
+
+    assert (await get_nearest_station(client))["schedule"] is None
+
+
 async def test_compresses_the_response(client, stored_stations):
     assert (await search_stations(client)).headers["Content-Encoding"] == "gzip"
 
