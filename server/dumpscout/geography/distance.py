@@ -4,7 +4,6 @@ from math import asin, cos, radians, sin, sqrt
 
 EARTH_RADIUS_METERS = 6_371_008.8
 METERS_PER_MILE = 1609.344
-METERS_PER_DEGREE = radians(EARTH_RADIUS_METERS)
 
 
 def compute_distance_meters(lat1: float, lon1: float, lat2: float, lon2: float) -> float:

@@ -7,9 +7,9 @@ from operator import itemgetter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dumpscout.errors import ApiError
-from dumpscout.geography.bounding_box import BoundingBox
+from dumpscout.geography.bounding_box import BoundingBox, build_box_around
 from dumpscout.geography.coverage import get_country_code
-from dumpscout.geography.distance import EARTH_RADIUS_METERS, compute_distance_meters
+from dumpscout.geography.distance import compute_distance_meters
 from dumpscout.stations.search_query import SearchRow, read_stations
 from dumpscout.stations.tile_queue import TileQueue
 from dumpscout.stations.tiles import TILE_LIFETIME, list_tiles
@@ -24,7 +24,7 @@ async def find_stations(
     if get_country_code(lat, lon) is None:
         raise ApiError(422, "outside_coverage", "Coverage is US and Canada only")
 
-    rows = await _load_stations(session, tile_queue, _enclose_circle(lat, lon, radius_meters))
+    rows = await _load_stations(session, tile_queue, build_box_around(lat, lon, radius_meters))
     matches = [
         (distance_meters, row)
         for row in rows
@@ -54,11 +54,3 @@ async def _load_stations(
     if datetime.now(UTC) - result.oldest_fetched_at > TILE_LIFETIME:
         tile_queue.request_refresh(tiles)
     return result.rows
-
-
-def _enclose_circle(lat: float, lon: float, radius_meters: float) -> BoundingBox:
-    """Return the smallest box around a circle that does not contain a pole."""
-    angle = radius_meters / EARTH_RADIUS_METERS
-    lat_delta = math.degrees(angle)
-    lon_delta = math.degrees(math.asin(math.sin(angle) / math.cos(math.radians(lat))))
-    return BoundingBox(lat - lat_delta, lon - lon_delta, lat + lat_delta, lon + lon_delta)

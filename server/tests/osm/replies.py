@@ -2,8 +2,9 @@
 
 import json
 from datetime import date
+from math import degrees
 
-from dumpscout.geography.distance import METERS_PER_DEGREE
+from dumpscout.geography.distance import EARTH_RADIUS_METERS
 from dumpscout.osm.reply import parse_reply
 from dumpscout.osm.stations import build_stations
 
@@ -15,7 +16,7 @@ TAGGED_CAMPGROUND = CAMPGROUND | {"sanitary_dump_station": "yes"}
 
 
 def build_node(number, tags=STANDALONE, *, meters_north=0, **fields):
-    position = {"lat": LAT + meters_north / METERS_PER_DEGREE, "lon": LON}
+    position = {"lat": LAT + degrees(meters_north / EARTH_RADIUS_METERS), "lon": LON}
     node = {"type": "node", "id": number, "timestamp": "2026-05-01T12:00:00Z", "tags": tags}
     return node | position | fields
 
