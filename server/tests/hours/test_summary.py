@@ -93,3 +93,23 @@ def test_open_24h_means_all_day_every_day_all_year(value, expected):
 )
 def test_a_month_range_is_seasonal(value, expected):
     assert summarize_hours(value).is_seasonal is expected
+
+
+@pytest.mark.parametrize("value", ["24/7; Nov-Mar unknown", "Nov-Mar unknown; 24/7"])
+def test_unknown_months_are_an_exception_and_not_the_season(value):
+    assert get_text(value) == "Open 24 hours\nNov-Mar: hours not listed"
+
+
+@pytest.mark.parametrize(
+    "value", ["9:00-5:00", "Mo-Fr 08:00-04:30", "7:00-7:00", "8:00-12:00,1:00-5:00"]
+)
+def test_an_afternoon_time_without_pm_is_malformed(value):
+    assert summarize_hours(value) is None
+
+
+@pytest.mark.parametrize(
+    ("value", "expected"),
+    [("06:00-02:00", "Daily, 6 AM-2 AM"), ("22:00-06:00", "Daily, 10 PM-6 AM")],
+)
+def test_a_span_may_end_after_midnight(value, expected):
+    assert get_text(value) == expected

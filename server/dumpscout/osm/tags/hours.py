@@ -26,11 +26,15 @@ def parse_hours(tag_sets: Sequence[Tags]) -> StationHours:
     for key in (f"{STATION}:opening_hours", "opening_hours"):
         for tags in tag_sets:
             value = get_text(tags, key)
+            is_facility_hours = key == "opening_hours" and is_campground(tags)
+            # Conditions are not evaluated. A campground's hours never claim "open" anyway.
+            if f"{key}:conditional" in tags and not is_facility_hours:
+                continue
             if value and (summary := summarize_hours(value)):
                 return StationHours(
                     value,
                     summary.text,
-                    is_facility_hours=key == "opening_hours" and is_campground(tags),
+                    is_facility_hours=is_facility_hours,
                     is_open_24h=summary.is_open_24h and not is_tagged_seasonal,
                     is_seasonal=summary.is_seasonal or is_tagged_seasonal,
                 )

@@ -32,3 +32,15 @@ def test_reads_the_seasonal_tag(seasonal, expected):
 
 def test_a_seasonal_station_is_not_open_24h():
     assert parse_hours([{"opening_hours": "24/7", "seasonal": "summer"}]).is_open_24h is False
+
+
+def test_hours_with_a_condition_are_unknown():
+    tags = {"opening_hours": "24/7", "opening_hours:conditional": "off @ (Nov-Mar)"}
+
+    assert parse_hours([tags]) == StationHours()
+
+
+def test_a_campground_keeps_its_season_despite_a_condition():
+    tags = {"opening_hours": "Apr-Oct", "opening_hours:conditional": "off @ snow"}
+
+    assert parse_hours([TAGGED_CAMPGROUND | tags]).is_seasonal is True
