@@ -7,7 +7,10 @@ from dumpscout.osm.facts import Access
 from dumpscout.osm.tags.features import STATION, is_standalone_station
 from dumpscout.osm.tags.values import get_keywords
 
-RESTRICTED = {"customers", "permit", "destination", "private", "no"}
+RESTRICTED = {
+    *("customers", "permit", "destination", "private", "no"),
+    *("customer", "guests", "campers", "members", "residents", "military"),
+}
 PUBLIC = {"yes", "public", "permissive"}
 
 
@@ -24,7 +27,8 @@ def parse_access(tags: Tags) -> Access:
     if station_access & RESTRICTED:
         return "customers"
     if station_access & PUBLIC:
-        return "public"
+        has_condition = "access:conditional" in tags or f"{STATION}:access:conditional" in tags
+        return "unknown" if has_condition else "public"
     return "customers" if general_access & RESTRICTED else "unknown"
 
 

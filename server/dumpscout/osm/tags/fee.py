@@ -28,12 +28,17 @@ class DumpFee:
 def parse_fee(tags: Tags) -> DumpFee | None:
     """Read the dump station's fee. On a facility, plain `fee` is the price of something else."""
     prefixes = (f"{STATION}:", "") if is_standalone_station(tags) else (f"{STATION}:",)
-    return combine_fees(
+    fee = combine_fees(
         [
             _parse_pair(get_text(tags, f"{prefix}fee"), get_text(tags, f"{prefix}charge"))
             for prefix in prefixes
         ]
     )
+    has_condition = any(
+        f"{prefix}{key}:conditional" in tags for prefix in prefixes for key in ("fee", "charge")
+    )
+    # "Free" with a condition is free only for some travelers or at some times.
+    return None if has_condition and fee == DumpFee("no") else fee
 
 
 def combine_fees(fees: list[DumpFee | None]) -> DumpFee | None:
@@ -48,7 +53,10 @@ def _parse_pair(fee: str | None, charge: str | None) -> DumpFee | None:
     # The charge of a donation is only a suggestion.
     if fee and fee.lower().startswith("donation"):
         return DumpFee("no")
-    return combine_fees([_parse_value(value) for value in (charge, fee) if value])
+    readings = [_parse_value(value) for value in (charge, fee) if value]
+    # Where the two tags contradict each other, the one that asks for money wins.
+    payments = [reading for reading in readings if reading != DumpFee("no")]
+    return combine_fees(payments) or get_first(readings)
 
 
 def _parse_value(value: str) -> DumpFee | None:

@@ -12,6 +12,9 @@ from tests.osm.replies import STANDALONE, TAGGED_CAMPGROUND
         ({"access": "customers"}, "customers"),
         ({"access": "permit;yes"}, "customers"),
         ({"access": "yes", "sanitary_dump_station:access": "destination"}, "customers"),
+        ({"access": "yes", "sanitary_dump_station:access": "members"}, "customers"),
+        ({"access": "military"}, "customers"),
+        ({"access": "yes", "access:conditional": "customers @ (Sa-Su)"}, "unknown"),
         ({"sanitary_dump_station": "yes"}, "unknown"),
     ],
 )
