@@ -20,12 +20,13 @@ CLOSED_NAME = re.compile(
     r"|permanently closed|closed permanently",
     re.IGNORECASE,
 )
+NEVER_OPEN = re.compile(r"((24/7|Mo-Su) )?(closed|off)", re.IGNORECASE)
 
 
 def is_usable_station(tags: Tags) -> bool:
     is_station = is_standalone_station(tags) or is_tagged_facility(tags)
     return is_station and not (
-        _is_private(tags) or _is_single_site(tags) or _is_boat_pump_out(tags) or _is_gone(tags)
+        _is_private(tags) or _is_single_site(tags) or _is_boat_pump_out(tags) or is_gone(tags)
     )
 
 
@@ -49,10 +50,10 @@ def _is_boat_pump_out(tags: Tags) -> bool:
     return serves_boats and not has_drain
 
 
-def _is_gone(tags: Tags) -> bool:
+def is_gone(tags: Tags) -> bool:
     hours = get_text(tags, f"{STATION}:opening_hours", "opening_hours") or ""
     return (
-        hours.lower() in ("closed", "off")
+        NEVER_OPEN.fullmatch(hours) is not None
         or "yes" in get_keywords(tags, "disused", "abandoned")
         or CLOSED_NAME.search(get_text(tags, "name") or "") is not None
     )

@@ -9,7 +9,7 @@ from dumpscout.osm.elements import Element
 from dumpscout.osm.facilities import FacilityIndex, FacilityMatch, describe_own_facility
 from dumpscout.osm.facts import StationRecord
 from dumpscout.osm.fields import build_facts
-from dumpscout.osm.inclusion import is_usable_station
+from dumpscout.osm.inclusion import is_gone, is_usable_station
 from dumpscout.osm.lanes import group_lanes
 from dumpscout.osm.source import OverpassReply
 from dumpscout.osm.tags.features import is_standalone_station
@@ -38,6 +38,8 @@ def _group_candidates(
 
     for lanes in group_lanes(standalone):
         match = facilities.match_station(lanes[0])
+        if match.hosts and all(is_gone(host.tags) for host in match.hosts):
+            continue
         claimed = [unclaimed.pop(host.id) for host in match.hosts if host.id in unclaimed]
         yield lanes, match, tuple(item.id for item in (*lanes[1:], *claimed))
     for lanes in group_lanes(list(unclaimed.values())):

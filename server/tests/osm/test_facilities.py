@@ -123,3 +123,11 @@ def test_a_near_facility_supplies_nothing():
 )
 def test_the_stations_own_name_comes_first_unless_it_is_generic(name, expected):
     assert build_station_beside(CAMPGROUND, tags=STANDALONE | {"name": name}).title == expected
+
+
+@pytest.mark.parametrize(("meters_north", "expected_count"), [(99, 0), (101, 1)])
+def test_a_station_at_a_closed_facility_is_gone(meters_north, expected_count):
+    tags = CAMPGROUND | {"name": "Aspen Camp (closed)"}
+    facility = build_node(2, tags, meters_north=meters_north)
+
+    assert len(build_records([build_node(1)], [facility])) == expected_count

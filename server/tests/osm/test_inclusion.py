@@ -41,6 +41,7 @@ def test_includes(tags):
         STANDALONE | {"seamark:type": "small_craft_facility"},
         STANDALONE | {"opening_hours": "closed"},
         STANDALONE | {"opening_hours": "off"},
+        STANDALONE | {"opening_hours": "24/7 closed"},
         STANDALONE | {"disused": "yes"},
         STANDALONE | {"name": "(Closed)"},
         STANDALONE | {"name": "Oak Park - CLOSED"},
