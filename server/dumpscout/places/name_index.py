@@ -22,6 +22,7 @@ class NameIndex:
         keys = [build_name_key(words) for words in word_lists]
         self._phrases = _PrefixIndex([" ".join(words) for words in word_lists])
         self._keys = _PrefixIndex(keys)
+        self._later_words = _PrefixIndex([" ".join(words[1:]) for words in word_lists])
         self._typo_buckets: dict[tuple[str, int], list[str]] = defaultdict(list)
         for key in set(keys):
             for edge in _get_edges(key):
@@ -41,6 +42,13 @@ class NameIndex:
         # "stgeorge" starts with an abbreviation.
         prefixes = {key, build_name_key([key[:2], key[2:]])}
         return [index for prefix in prefixes for index in self._keys.find_by_prefix(prefix)]
+
+    def find_without_first_word(self, words: Sequence[str]) -> list[int]:
+        """Find "West Yellowstone" for "yellowstone", and "Lake Havasu City" for "havasu"."""
+        phrase = " ".join(expand_abbreviations(words))
+        if len(phrase) < MIN_PREFIX_LENGTH:
+            return []
+        return self._later_words.find_equal(phrase) + self._later_words.find_by_prefix(f"{phrase} ")
 
     def find_with_typo(self, words: Sequence[str]) -> list[int]:
         """Find names that differ by one missing, extra, wrong or transposed letter."""

@@ -4,7 +4,18 @@ import re
 import unicodedata
 from collections.abc import Iterable
 
-ABBREVIATIONS = {"st": "saint", "ste": "sainte", "ft": "fort", "mt": "mount"}
+ABBREVIATIONS = {
+    "st": "saint",
+    "ste": "sainte",
+    "ft": "fort",
+    "mt": "mount",
+    "mtn": "mountain",
+    "spgs": "springs",
+    "n": "north",
+    "s": "south",
+    "e": "east",
+    "w": "west",
+}
 
 # Combining accents, apostrophes and the Hawaiian okina do not separate words.
 IGNORED_CHARACTERS = re.compile("[\u0300-\u036f'`\u00b4\u2018\u2019\u02bb\u02bc]")

@@ -7,23 +7,21 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from dumpscout.places.normalization import split_words
-from dumpscout.places.regions import CANADIAN_PROVINCES, US_STATES
+from dumpscout.places.regions import CANADIAN_PROVINCES, MEXICAN_STATES, US_STATES
 
 Regions = frozenset[str]
 
 MEXICO = "MX"
 """The one region code that stands for all of Mexico."""
 
-MEXICAN_BORDER_STATES = (
-    "Baja California",
-    "Baja California Sur",
-    "Chihuahua",
-    "Coahuila",
-    "Nuevo León",
-    "Sonora",
-    "Tamaulipas",
+INFORMAL_NAMES = (
+    ("FL", "Fla"),
+    ("NL", "Newfoundland"),
+    ("NT", "NWT"),
+    ("PE", "PEI"),
+    ("QC", "PQ"),
+    ("YT", "Yukon Territory"),
 )
-INFORMAL_NAMES = (("NL", "Newfoundland"), ("NT", "NWT"), ("PE", "PEI"), ("YT", "Yukon Territory"))
 MIN_TYPO_LENGTH = 4
 
 
@@ -47,7 +45,7 @@ def _build_qualifiers() -> dict[str, Regions]:
     countries = (
         (("US", "USA", "United States"), list(US_STATES.items())),
         (("Canada",), list(CANADIAN_PROVINCES.items())),
-        (("Mexico",), [(MEXICO, name) for name in MEXICAN_BORDER_STATES]),
+        (("Mexico",), [(MEXICO, name) for name in MEXICAN_STATES]),
     )
     qualifiers = {name: frozenset([code]) for code, name in INFORMAL_NAMES}
     for country_names, regions in countries:

@@ -1,4 +1,4 @@
-"""States and provinces by postal abbreviation."""
+"""States and provinces, by postal abbreviation within coverage."""
 
 US_STATES = {
     "AL": "Alabama",
@@ -69,3 +69,36 @@ CANADIAN_PROVINCES = {
     "SK": "Saskatchewan",
     "YT": "Yukon",
 }
+
+MEXICAN_STATES = (
+    "Aguascalientes",
+    "Baja California",
+    "Baja California Sur",
+    "Campeche",
+    "Chiapas",
+    "Chihuahua",
+    "Coahuila",
+    "Colima",
+    "Durango",
+    "Guanajuato",
+    "Guerrero",
+    "Hidalgo",
+    "Jalisco",
+    "Michoacán",
+    "Morelos",
+    "Nayarit",
+    "Nuevo León",
+    "Oaxaca",
+    "Puebla",
+    "Querétaro",
+    "Quintana Roo",
+    "San Luis Potosí",
+    "Sinaloa",
+    "Sonora",
+    "Tabasco",
+    "Tamaulipas",
+    "Tlaxcala",
+    "Veracruz",
+    "Yucatán",
+    "Zacatecas",
+)

@@ -13,7 +13,7 @@ from dumpscout.places.qualifiers import MEXICO, Regions, parse_inexact_qualifier
 
 MAX_SUGGESTIONS = 8
 MAX_QUALIFIER_WORDS = 5
-TRAILING_ZIP_CODE = re.compile(r"\b\d{5}\s*$")
+TRAILING_POSTAL_CODE = re.compile(r"\b(\d{5}(-\d{4})?|[a-z]\d[a-z] ?\d[a-z]\d)\s*$", re.IGNORECASE)
 INNER_COMMA = re.compile(r"\w\W*,\W*\w")
 
 
@@ -43,7 +43,7 @@ class PlaceSearch:
 
         Each looser way of matching applies only when the stricter ones found nothing.
         """
-        words = split_words(TRAILING_ZIP_CODE.sub("", query))
+        words = split_words(TRAILING_POSTAL_CODE.sub("", query))
         if not words:
             return []
         exact = _split_off_qualifier(words, parse_qualifier)
@@ -59,6 +59,7 @@ class PlaceSearch:
 
         for find, interpretations in (
             (self._index.find_by_prefix_ignoring_spaces, exact),
+            (self._index.find_without_first_word, exact),
             (self._index.find_with_typo, exact),
             (self._index.find_with_typo, inexact),
         ):

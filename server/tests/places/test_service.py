@@ -37,6 +37,9 @@ def test_ignores_case_spaces_accents_and_punctuation(query, expected):
         ("saint louis", "St. Louis, MO"),
         ("ft myers", "Fort Myers, FL"),
         ("mt pleasant mi", "Mount Pleasant, MI"),
+        ("N Las Vegas", "North Las Vegas, NV"),
+        ("W. Yellowstone", "West Yellowstone, MT"),
+        ("colorado spgs", "Colorado Springs, CO"),
         ("steamb", "Steamboat Springs, CO"),
     ],
 )
@@ -51,6 +54,9 @@ def test_expands_abbreviations(query, expected):
         ("wall sd", "Wall, SD"),
         ("wall, s", "Wall, SD"),
         ("Wall, SD 57790", "Wall, SD"),
+        ("Wall, SD 57790-1234", "Wall, SD"),
+        ("Banff, AB T1L 1A1", "Banff, AB"),
+        ("Ocala, Fla.", "Ocala, FL"),
         ("Moab, Utah, USA", "Moab, UT"),
         ("billings mt", "Billings, MT"),
         ("washington, d.c.", "Washington, DC"),
@@ -80,6 +86,18 @@ def test_allows_one_typo(query, expected):
     assert next(iter(find_labels(query)), None) == expected
 
 
+@pytest.mark.parametrize(
+    ("query", "expected"),
+    [
+        ("yellowstone", "West Yellowstone, MT"),
+        ("havasu az", "Lake Havasu City, AZ"),
+        ("vegas", "Las Vegas, NV"),
+    ],
+)
+def test_finds_a_name_without_its_first_word(query, expected):
+    assert find_labels(query)[0] == expected
+
+
 def test_lists_exact_names_before_larger_towns():
     assert find_labels("wall")[:3] == ["Wall, SD", "Wall, PA", "Walla Walla, WA"]
 
@@ -96,7 +114,15 @@ def test_suggests_the_larger_of_two_towns_with_one_label():
 
 @pytest.mark.parametrize(
     "query",
-    ["Tijuana", "Monterrey", "Nogales, Mexico", "nogales sonora", "ciudad juarez", "Acapulco"],
+    [
+        "Tijuana",
+        "Monterrey",
+        "Nogales, Mexico",
+        "nogales sonora",
+        "ciudad juarez",
+        "Acapulco",
+        "Mazatlan, Sinaloa",
+    ],
 )
 def test_refuses_a_mexican_town(query):
     with pytest.raises(OutsideCoverageError):
