@@ -90,7 +90,8 @@ class PlaceSearch:
     def _reject_mexican_town(self, interpretations: Sequence[_Interpretation]) -> None:
         for interpretation in interpretations:
             # A partial qualifier such as "m" allows US states too, and is no evidence of Mexico.
-            if interpretation.regions not in (None, {MEXICO}):
+            # "BC" is also Baja California.
+            if interpretation.regions not in (None, {MEXICO}, {"BC"}):
                 continue
             if build_name_key(interpretation.words) in self._mexican_keys:
                 raise OutsideCoverageError
