@@ -68,6 +68,8 @@ test.describe('half an hour after Directions', () => {
     await page.clock.fastForward('30:00');
     await device.relaunch();
     await expect(device.getByRole('heading', question)).toBeVisible();
+    // The card mounts below the screen, and a click during its slide can land on the backdrop.
+    await expect(device.getButton('Didn’t go')).toBeInViewport({ ratio: 1 });
   });
 
   test('"It worked" on the visit card confirms the station', async ({ device, database }) => {
