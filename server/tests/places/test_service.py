@@ -116,6 +116,7 @@ def test_suggests_the_larger_of_two_towns_with_one_label():
     "query",
     [
         "Tijuana",
+        "Tijuana, BC",
         "Monterrey",
         "Nogales, Mexico",
         "nogales sonora",
