@@ -28,7 +28,13 @@ export default function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: styles.card, ...getTransition('default') }}
+        screenOptions={{
+          headerShown: false,
+          // Without animation, a detached screen is `display: none`, for which iOS destroys the map.
+          detachPreviousScreen: false,
+          cardStyle: styles.card,
+          ...getTransition('default'),
+        }}
       >
         {isOnboarded ? (
           <>

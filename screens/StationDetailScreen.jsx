@@ -32,7 +32,7 @@ export default function StationDetailScreen({ route }) {
     useCallback(() => dispatch(refreshStation(stationId)), [dispatch, stationId]),
   );
   const scrollRef = useRef(null);
-  const revealScore = () => scrollRef.current?.scrollTo({ y: 0 });
+  const revealScore = () => scrollRef.current?.scrollTo({ y: 0, animated: false });
   const [scrollY] = useState(() => new Animated.Value(0));
   const trackScroll = Animated.event([{ nativeEvent: { contentOffset: { y: scrollY } } }], {
     useNativeDriver: true,

@@ -4,6 +4,9 @@ import { Image } from 'react-native';
 import { getPositionAt, locateOnScreen } from './frame';
 import { MapContext } from './MapContext';
 
+// Expo's web export writes a marker as `name.hash@3x.png`, but refers to it without the density.
+const getImageUri = ({ uri }) => uri.replace(/(\.[0-9a-f]{32})\.png$/, '$1@3x.png');
+
 export default function MapMarker({ lat, lon, image, label, zIndex, onPress, onDragEnd }) {
   const { frame, setMarkers } = use(MapContext);
   const [drag, setDrag] = useState(null);
@@ -47,7 +50,10 @@ export default function MapMarker({ lat, lon, image, label, zIndex, onPress, onD
         pointerEvents: onPress || onDragEnd ? 'auto' : 'none',
       }}
     >
-      <Image source={source} style={{ width, height, pointerEvents: 'none' }} />
+      <Image
+        source={{ uri: getImageUri(source) }}
+        style={{ width, height, pointerEvents: 'none' }}
+      />
     </Element>
   );
 }

@@ -1,18 +1,10 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { OFFLINE_EXPO_ENVIRONMENT } from '../../scripts/expoEnvironment.mjs';
 import { PROJECT_DIRECTORY, startPythonModule } from './processes';
-
-/** The web bundle requests each image without a density suffix, but markers exist only at 3x. */
-function removeDensitySuffixes(directory) {
-  const fileNames = readdirSync(directory, { recursive: true });
-  for (const fileName of fileNames.filter((name) => name.endsWith('@3x.png'))) {
-    renameSync(path.join(directory, fileName), path.join(directory, fileName.replace('@3x', '')));
-  }
-}
 
 /** Global setup: exports the preview, serves it on a free port and sets PREVIEW_URL. */
 export default async function servePreview() {
@@ -24,7 +16,6 @@ export default async function servePreview() {
     env: { ...process.env, ...OFFLINE_EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'pipe'],
   });
-  removeDensitySuffixes(directory);
   const server = await startPythonModule(
     ['http.server', '0', '--bind', '127.0.0.1', '--protocol', 'HTTP/1.1', '--directory', directory],
     { readyPattern: /\((?<url>http:\S+)\)/ },
