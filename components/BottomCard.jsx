@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     maxHeight: '70%',
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     ...floatingShadow,
   },

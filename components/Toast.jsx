@@ -9,7 +9,7 @@ import AppText from './AppText';
 
 const DURATION_MS = 5000;
 
-function ToastMessage({ message, isVisible }) {
+function ToastMessage({ message, isVisible, bottom }) {
   const dispatch = useDispatch();
   useAnnouncement(isVisible ? message : null);
 
@@ -20,7 +20,7 @@ function ToastMessage({ message, isVisible }) {
       onDismiss={() => dispatch(toastHidden())}
       accessibilityLiveRegion="none"
       pointerEvents="none"
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, { bottom }]}
       style={styles.toast}
     >
       <AppText variant="secondaryStrong" color={colors.background}>
@@ -30,13 +30,15 @@ function ToastMessage({ message, isVisible }) {
   );
 }
 
-export default function Toast() {
+/** `hasBottomBar` lifts the toast over the tab bar or a form's button. */
+export default function Toast({ hasBottomBar }) {
   const { message, isVisible, showCount } = useSelector((state) => state.toast);
+  const bottom = spacing.sm + (hasBottomBar ? TAB_BAR_HEIGHT : 0);
   // The key restarts the timer and the announcement, even for a repeated message.
-  return <ToastMessage key={showCount} message={message} isVisible={isVisible} />;
+  return <ToastMessage key={showCount} message={message} isVisible={isVisible} bottom={bottom} />;
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: TAB_BAR_HEIGHT + spacing.sm, maxWidth: 480, alignSelf: 'center' },
+  wrapper: { maxWidth: 480, alignSelf: 'center' },
   toast: { marginHorizontal: spacing.lg, borderRadius: radii.field },
 });

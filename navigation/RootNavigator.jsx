@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -17,16 +18,22 @@ import TabNavigator from './TabNavigator';
 
 const Stack = createStackNavigator();
 
+const ROUTES_WITH_BOTTOM_BAR = ['Tabs', 'ReportIssue'];
+
 export default function RootNavigator() {
   useAppLifecycle();
   const isOnboarded = useSelector((state) => state.settings.onboarded);
   const isMotionReduced = useSelector(selectIsMotionReduced);
+  const [routeName, setRouteName] = useState('Tabs');
   const getTransition = (animation) => ({ animation: isMotionReduced ? 'none' : animation });
   // A swipe down would compete with the form's map and its scrolling.
   const sheetOptions = { ...getTransition('slide_from_bottom'), gestureEnabled: false };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onStateChange={({ routes, index }) => setRouteName(routes[index].name)}
+    >
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
@@ -58,7 +65,7 @@ export default function RootNavigator() {
         )}
       </Stack.Navigator>
       <VisitCard />
-      <Toast />
+      <Toast hasBottomBar={ROUTES_WITH_BOTTOM_BAR.includes(routeName)} />
     </NavigationContainer>
   );
 }

@@ -12,7 +12,7 @@ export function toScreenPoint(frame, { x, y }) {
   return { x: x * frame.k + frame.x, y: y * frame.k + frame.y };
 }
 
-export function toWorldPoint(frame, { x, y }) {
+function toWorldPoint(frame, { x, y }) {
   return { x: (x - frame.x) / frame.k, y: (y - frame.y) / frame.k };
 }
 

@@ -39,13 +39,15 @@ export function drawPin(layout, { tone, isSelected }) {
   );
 }
 
+const CLUSTER_CENTER_Y = -19;
+
 export function drawCluster(layout, { tone, label }) {
   const fontSize = label.length > 1 ? 13 : 16;
   return wrapInSvg(
     layout,
-    `<circle r="18" fill="${colors.background}" stroke="${colors[tone]}" stroke-width="3"
+    `<circle cy="${CLUSTER_CENTER_Y}" r="18" fill="${colors.background}" stroke="${colors[tone]}" stroke-width="3"
       filter="url(#shadow)"/>
-    <text y="${fontSize * 0.36}" text-anchor="middle" fill="${colors.text}"
+    <text y="${CLUSTER_CENTER_Y + fontSize * 0.36}" text-anchor="middle" fill="${colors.text}"
       font-family="Manrope" font-weight="700" font-size="${fontSize}">${label}</text>`,
   );
 }
