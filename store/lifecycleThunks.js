@@ -81,7 +81,7 @@ export function handleForeground() {
   };
 }
 
-/** Ages the scores and hours, and retries what a connectivity event will not, as after a Wi-Fi login. */
+/** Ages the scores and hours, and retries requests, since a Wi-Fi login fires no network event. */
 export function handleMinuteTick() {
   return (dispatch, getState) => {
     dispatch(deviceChanged({ now: Date.now() }));

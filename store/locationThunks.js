@@ -1,4 +1,4 @@
-import { createArea, getCenter } from '../helpers/area';
+import { containsPoint, createArea, getCenter } from '../helpers/area';
 import { getDistanceMiles } from '../helpers/distance';
 import { resolveWithin } from '../helpers/promises';
 import { deviceChanged, permissionChanged } from './deviceSlice';
@@ -33,7 +33,7 @@ function readPositions(onPosition) {
     const acceptPosition = (position) => {
       if (!position || getState().device.permission !== 'granted') return;
       dispatch(deviceChanged({ position }));
-      onPosition?.(position);
+      onPosition(position);
     };
     const lastKnownPosition = await location.getLastKnownPosition().catch(resolveToNull);
     acceptPosition(lastKnownPosition);
@@ -47,9 +47,28 @@ function readPositions(onPosition) {
   };
 }
 
-/** Updates the position, and so the distances, without moving the search. */
+function createPositionArea(position, { radiusMiles }) {
+  return createArea({ center: position, radiusMiles, origin: 'position' });
+}
+
+/**
+ * Updates the position, and so the distances. The search moves only if it was around the traveler,
+ * who has since left it and is online.
+ */
 export function updatePosition() {
-  return readPositions();
+  return async (dispatch, getState) => {
+    function followTraveler(position) {
+      const { search, settings, device } = getState();
+      const hasLeftArea =
+        search.area?.origin === 'position' && !containsPoint(search.area, position);
+      if (hasLeftArea && device.isOnline)
+        dispatch(searchArea(createPositionArea(position, settings)));
+    }
+
+    const locationStatus = await dispatch(readPositions(followTraveler));
+    // An earlier position may be hours of driving away.
+    if (locationStatus !== 'idle') dispatch(deviceChanged({ position: null }));
+  };
 }
 
 /** Searches around the traveler, unless they search elsewhere before the position arrives. */
@@ -66,8 +85,7 @@ export function locateTraveler() {
         : Infinity;
       if (movedMiles < MIN_RECENTER_DISTANCE_MILES) return;
 
-      const { radiusMiles } = settings;
-      expectedArea = createArea({ center: position, radiusMiles, origin: 'position' });
+      expectedArea = createPositionArea(position, settings);
       hasSearched = true;
       dispatch(searchArea(expectedArea));
     }

@@ -107,8 +107,27 @@ test('locating searches again after another area was chosen', async () => {
 });
 
 describe('on return to the app', () => {
-  test('the position updates and the searched area stays', async () => {
+  test('a search around the traveler follows them out of its area', async () => {
     const app = await startGranted();
+    app.phone.location.currentPosition = QUARTZSITE;
+
+    await app.run(handleForeground());
+
+    expect(app.select(selectArea).centerLat).toBe(33.664);
+  });
+
+  test('a position that cannot be renewed is forgotten', async () => {
+    const app = await startGranted();
+    app.phone.location.areServicesEnabled = false;
+
+    await app.run(handleForeground());
+
+    expect(app.select(selectPosition)).toBeNull();
+  });
+
+  test('the position updates and an area chosen on the map stays', async () => {
+    const app = await startGranted();
+    await app.searchAround(RAPID_CITY);
     app.phone.location.currentPosition = QUARTZSITE;
 
     await app.run(handleForeground());
