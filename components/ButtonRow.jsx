@@ -4,9 +4,9 @@ import { spacing } from '../theme';
 import AppButton from './AppButton';
 
 /** Buttons side by side, which stack when their labels need the width. The first is primary. */
-export default function ButtonRow({ actions, style }) {
+export default function ButtonRow({ actions }) {
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {actions.map((action, index) => (
         <AppButton
           key={action.label}

@@ -42,6 +42,11 @@ export function fitCamera({ lat, lon, latDelta, lonDelta }, viewport) {
   };
 }
 
+/** Returns the degrees of longitude that `mapWidth` dp span at `zoom`. */
+export function getLonDelta(zoom, mapWidth) {
+  return (360 * mapWidth) / (TILE_SIZE * 2 ** zoom);
+}
+
 export function getVisibleRegion(camera, viewport) {
   const worldSize = TILE_SIZE * 2 ** camera.zoom;
   const { x, y } = projectPosition(camera);
@@ -51,6 +56,6 @@ export function getVisibleRegion(camera, viewport) {
     lat: (north + south) / 2,
     lon: camera.lon,
     latDelta: north - south,
-    lonDelta: Math.min((360 * viewport.width) / worldSize, 360),
+    lonDelta: Math.min(getLonDelta(camera.zoom, viewport.width), 360),
   };
 }

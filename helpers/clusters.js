@@ -15,10 +15,6 @@ export function getZoom(lonDelta, mapWidth) {
   return Math.round(zoom / ZOOM_STEP) * ZOOM_STEP;
 }
 
-export function getLonDelta(zoom, mapWidth) {
-  return (360 * mapWidth) / (TILE_SIZE * 2 ** zoom);
-}
-
 function createClusterIndex(results, radius) {
   // In order of id, the markers keep their order when distances change, so none is re-inserted.
   const orderedResults = [...results].sort((first, second) =>

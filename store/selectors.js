@@ -96,8 +96,12 @@ export function selectIsAwaitingArea({ search, stationCache }) {
   );
 }
 
-export const selectIsEmpty = (state) =>
-  selectHasAreaData(state) && !selectIsAwaitingArea(state) && selectMatchCount(state) === 0;
+/** The number of matches, or null while the area's stations are unknown or still loading. */
+export function selectKnownMatchCount(state) {
+  return selectHasAreaData(state) && !selectIsAwaitingArea(state) ? selectMatchCount(state) : null;
+}
+
+export const selectIsEmpty = (state) => selectKnownMatchCount(state) === 0;
 
 function selectScoredStation(state, stationId) {
   const station = selectStationsById(state)[stationId];

@@ -12,7 +12,7 @@ import Card from '../Card';
 import SectionLabel from '../SectionLabel';
 import OpenNowText from '../station/OpenNowText';
 import ScoreRing from '../station/ScoreRing';
-import StatusBadge from '../station/StatusBadge';
+import StatusRow from '../station/StatusRow';
 
 function FillingRing({ reliability }) {
   const fillPercent = useAnimatedNumber(reliability.score);
@@ -55,12 +55,12 @@ export default function ScoreCard({ result }) {
         <FillingRing reliability={reliability} />
         <View style={[styles.verdict, !isLargeText && styles.flexible]}>
           <AppText variant="subheading">{formatLevel(reliability)}</AppText>
-          <View style={styles.statusRow}>
-            <StatusBadge reliability={reliability} openNow={openNow} />
-            <AppText variant="caption" color={colors.secondaryText} style={styles.freshness}>
-              {formatFreshness(reliability)}
-            </AppText>
-          </View>
+          <StatusRow
+            reliability={reliability}
+            openNow={openNow}
+            caption={formatFreshness(reliability)}
+            captionColor={colors.secondaryText}
+          />
           <OpenNowText openNow={openNow} variant="secondaryStrong" />
         </View>
       </View>
@@ -85,14 +85,6 @@ const styles = StyleSheet.create({
   stackedHeader: { gap: spacing.sm },
   flexible: { flex: 1 },
   verdict: { gap: spacing.xs },
-  statusRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-  },
-  freshness: { flexShrink: 1 },
   factors: { gap: spacing.sm },
   factor: { flexDirection: 'row', gap: spacing.md },
 });

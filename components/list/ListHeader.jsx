@@ -11,6 +11,7 @@ import {
   selectDistanceOrigin,
   selectHasAreaData,
   selectIsAwaitingArea,
+  selectKnownMatchCount,
   selectMatchCount,
   selectUnits,
 } from '../../store/selectors';
@@ -28,8 +29,7 @@ function selectSubtitle(state) {
   return describeSearch({
     area,
     origin: selectDistanceOrigin(state),
-    matchCount:
-      selectHasAreaData(state) && !selectIsAwaitingArea(state) ? selectMatchCount(state) : null,
+    matchCount: selectKnownMatchCount(state),
     units: selectUnits(state),
   });
 }

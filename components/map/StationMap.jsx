@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { getLonDelta, getZoom } from '../../helpers/clusters';
+import { getLonDelta } from '../../helpers/camera';
+import { getZoom } from '../../helpers/clusters';
 import { useMapCamera } from '../../hooks/useMapCamera';
 import { useServices } from '../../hooks/useServices';
 import { searchRegion } from '../../store/searchThunks';

@@ -1,9 +1,10 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_NOTE_LENGTH } from '../../helpers/submissions';
 import { countCharacters } from '../../helpers/text';
 import { colors, radii, spacing, typography } from '../../theme';
 import AppText from '../AppText';
+import AppTextInput from '../AppTextInput';
 import FieldError from './FieldError';
 
 function getCounterColor(characterCount) {
@@ -20,12 +21,9 @@ export default function NoteField({ value, onChange, error, onFocus, onBlur }) {
         Note (only moderators read it)
       </AppText>
       <View style={[styles.field, error && styles.invalidField]}>
-        <TextInput
+        <AppTextInput
           aria-label="Note"
           placeholder="Add a note (optional)"
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          keyboardAppearance="dark"
           multiline
           value={value}
           onChangeText={onChange}
@@ -58,8 +56,6 @@ const styles = StyleSheet.create({
   input: {
     ...typography.body,
     height: 88,
-    padding: 0,
-    color: colors.text,
     textAlignVertical: 'top',
   },
   counter: { textAlign: 'right' },

@@ -3,7 +3,6 @@ import ListRow from '../ListRow';
 import RowGroup from '../RowGroup';
 
 export default function PlaceList({ title, icon, places, onSelect }) {
-  if (places.length === 0) return null;
   return (
     <RowGroup title={title}>
       {places.map((place) => (

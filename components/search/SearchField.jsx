@@ -1,7 +1,8 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { colors, fonts, TOUCH_TARGET, typography } from '../../theme';
+import AppTextInput from '../AppTextInput';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import { searchFieldStyles } from './searchFieldStyles';
@@ -14,12 +15,9 @@ export default function SearchField({ value, isLoading, onChange, onSubmit }) {
       ) : (
         <Icon name="search-outline" color={colors.accent} />
       )}
-      <TextInput
+      <AppTextInput
         aria-label="Town name"
         placeholder="Search a town"
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
         autoFocus
         autoCorrect={false}
         autoCapitalize="words"
@@ -48,8 +46,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
-    padding: 0,
-    color: colors.text,
     fontFamily: fonts.medium,
     fontSize: typography.body.fontSize,
   },

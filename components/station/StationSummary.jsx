@@ -13,7 +13,7 @@ import AppText from '../AppText';
 import Touchable from '../Touchable';
 import OpenNowText from './OpenNowText';
 import ScoreRing from './ScoreRing';
-import StatusBadge from './StatusBadge';
+import StatusRow from './StatusRow';
 
 /** A station at a glance, as one button: a list row, the map's card and an alternative. */
 export default function StationSummary({ result, style, onPress }) {
@@ -42,12 +42,13 @@ export default function StationSummary({ result, style, onPress }) {
         <AppText variant="secondary" color={colors.secondaryText}>
           {formatSummaryLine(station)}
         </AppText>
-        <View style={styles.statusRow}>
-          <StatusBadge reliability={reliability} openNow={openNow} />
-          <AppText variant="caption" color={colors[getTone(reliability)]} style={styles.level}>
-            {formatLevel(reliability)}
-          </AppText>
-        </View>
+        <StatusRow
+          reliability={reliability}
+          openNow={openNow}
+          caption={formatLevel(reliability)}
+          captionColor={colors[getTone(reliability)]}
+          style={styles.statusRow}
+        />
         <OpenNowText openNow={openNow} />
         <AppText variant="caption" color={colors.secondaryText}>
           {formatFreshness(reliability)}
@@ -65,13 +66,5 @@ const styles = StyleSheet.create({
   // At large text sizes, the distance wraps below the title instead of squeezing it.
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexGrow: 1, flexBasis: '62%' },
-  statusRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
-    marginVertical: spacing.xs,
-  },
-  level: { flexShrink: 1 },
+  statusRow: { marginVertical: spacing.xs },
 });

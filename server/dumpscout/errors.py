@@ -29,6 +29,10 @@ class ApiError(Exception):
         self.headers = headers
 
 
+def build_coverage_error() -> ApiError:
+    return ApiError(422, "outside_coverage", "Coverage is US and Canada only")
+
+
 def declare_errors(descriptions: Mapping[int, str]) -> dict[int | str, dict[str, Any]]:
     """Build a route's `responses` argument from a description per status code."""
     return {

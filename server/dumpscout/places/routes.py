@@ -6,7 +6,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Query
 
-from dumpscout.errors import ApiError, declare_errors
+from dumpscout.errors import build_coverage_error, declare_errors
 from dumpscout.places.schemas import Place
 from dumpscout.places.service import OutsideCoverageError, load_place_search
 
@@ -30,5 +30,5 @@ async def search_places(q: Annotated[str, Query(min_length=3, max_length=100)]) 
     try:
         towns = load_place_search().find_towns(q)
     except OutsideCoverageError:
-        raise ApiError(422, "outside_coverage", "Coverage is US and Canada only") from None
+        raise build_coverage_error() from None
     return [Place.model_validate(town) for town in towns]

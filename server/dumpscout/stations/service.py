@@ -6,7 +6,7 @@ from operator import itemgetter
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dumpscout.errors import ApiError
+from dumpscout.errors import ApiError, build_coverage_error
 from dumpscout.geography.bounding_box import BoundingBox, build_box_around
 from dumpscout.geography.coverage import get_country_code
 from dumpscout.geography.distance import compute_distance_meters
@@ -22,7 +22,7 @@ async def find_stations(
 ) -> list[SearchRow]:
     """Return the stations within `radius_meters` of the point, nearest first."""
     if get_country_code(lat, lon) is None:
-        raise ApiError(422, "outside_coverage", "Coverage is US and Canada only")
+        raise build_coverage_error()
 
     rows = await _load_stations(session, tile_queue, build_box_around(lat, lon, radius_meters))
     matches = [
