@@ -10,7 +10,7 @@ export default function EmptyState({ icon, message, detail, actions = [], isSile
   useAnnouncement(isSilent ? null : message);
   return (
     <View style={styles.container}>
-      <View style={styles.emblem}>
+      <View style={styles.iconBackground}>
         <Icon name={icon} size={34} color={colors.accent} />
       </View>
       <AppText variant="subheading" style={styles.text}>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  emblem: {
+  iconBackground: {
     width: 72,
     height: 72,
     marginBottom: spacing.sm,

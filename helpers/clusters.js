@@ -37,7 +37,7 @@ function createClusterIndex(results, radius) {
 }
 
 /**
- * Splits `results` into lone ones and clusters, which take their best station's tone. It reads the
+ * Splits `results` into single pins and clusters, which take their best station's tone. It reads the
  * whole world, so that a pan changes no marker.
  */
 export function groupMarkers(results, zoom) {
@@ -47,7 +47,7 @@ export function groupMarkers(results, zoom) {
   const features = clusterIndex.getClusters(WORLD_BOUNDS, Math.floor(zoom));
   const isCluster = (feature) => feature.properties.cluster;
   return {
-    loneResults: features
+    unclusteredResults: features
       .filter((feature) => !isCluster(feature))
       .map((feature) => feature.properties.result),
     clusters: features.filter(isCluster).map(({ id, geometry, properties }) => ({

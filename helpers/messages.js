@@ -1,4 +1,4 @@
-/** Texts that more than one screen shows. */
+/** Status and failure messages that the screens and the store share. */
 export const MESSAGES = {
   busy: 'Station data is busy, try again shortly',
   findingStations: 'Finding stations…',

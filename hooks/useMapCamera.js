@@ -24,10 +24,10 @@ export function useMapCamera() {
   }
 
   /** Centers on a point, showing `lonDelta` degrees across. The height never limits the fit. */
-  const centerOn = useCallback(({ lat, lon }, lonDelta) => {
+  const centerOnPoint = useCallback(({ lat, lon }, lonDelta) => {
     mapRef.current.moveTo({ lat, lon, lonDelta, latDelta: lonDelta / 100 });
   }, []);
 
   const isPanned = lastPan !== null && lastPan.area === area;
-  return { mapRef, initialRegion, region, isPanned, handleRegionChange, centerOn };
+  return { mapRef, initialRegion, region, isPanned, handleRegionChange, centerOnPoint };
 }

@@ -37,10 +37,10 @@ export function usePlaceSearch(text) {
     };
   }, [debouncedQuery, dispatch, isOffline, retryCount]);
 
-  const retry = () => setRetryCount(retryCount + 1);
+  const retrySearch = () => setRetryCount(retryCount + 1);
   const localStatus = isOffline ? 'offline' : getQueryProblem(query);
-  if (localStatus) return { status: localStatus, places: [], retry };
+  if (localStatus) return { status: localStatus, places: [], retrySearch };
 
   const isCurrent = reply?.query === query && reply.retryCount === retryCount;
-  return { status: isCurrent ? reply.status : 'loading', places: reply?.places ?? [], retry };
+  return { status: isCurrent ? reply.status : 'loading', places: reply?.places ?? [], retrySearch };
 }

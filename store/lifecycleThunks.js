@@ -6,7 +6,7 @@ import { settingsChanged } from './settingsSlice';
 import { submissionRemoved } from './submissionsSlice';
 import { travelerReturned } from './visitSlice';
 
-/** Makes sure of a deviceId, and that every stored submission belongs to it. */
+/** Restores or creates the deviceId, and removes stored submissions that have another. */
 function restoreDeviceId() {
   return (dispatch, getState, { createId }) => {
     const { settings, submissions } = getState();

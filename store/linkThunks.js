@@ -4,7 +4,7 @@ import { toastShown } from './toastSlice';
 import { visitCancelled, visitStarted } from './visitSlice';
 
 /** Runs `open` with the linking service. Resolves to false, after a toast, if it fails. */
-function openOrExplain(open, failureMessage) {
+function runLinkAction(open, failureMessage) {
   return async (dispatch, getState, { linking }) => {
     try {
       await open(linking);
@@ -22,26 +22,28 @@ export function openDirections(station, platform) {
     dispatch(visitStarted({ station: getStationReference(station), startedAt: Date.now() }));
     await saveState();
 
-    const open = (linking) => linking.openUrl(getDirectionsUrl(station, platform));
-    const isOpen = await dispatch(openOrExplain(open, 'Couldn’t open a maps app on this phone.'));
+    const openMapsApp = (linking) => linking.openUrl(getDirectionsUrl(station, platform));
+    const isOpen = await dispatch(
+      runLinkAction(openMapsApp, 'Couldn’t open a maps app on this phone.'),
+    );
     if (!isOpen) dispatch(visitCancelled());
   };
 }
 
 export function openDialer({ url, text }) {
-  return openOrExplain((linking) => linking.openUrl(url), `Couldn’t start a call. Dial ${text}.`);
+  return runLinkAction((linking) => linking.openUrl(url), `Couldn’t start a call. Dial ${text}.`);
 }
 
 export function openWebsite(url) {
-  return openOrExplain((linking) => linking.openUrl(url), 'Couldn’t open the website.');
+  return runLinkAction((linking) => linking.openUrl(url), 'Couldn’t open the website.');
 }
 
 export function openShareSheet(station) {
-  const share = (linking) => linking.share(getShareContent(station));
-  return openOrExplain(share, 'Couldn’t share this station.');
+  const shareStation = (linking) => linking.share(getShareContent(station));
+  return runLinkAction(shareStation, 'Couldn’t share this station.');
 }
 
 export function openSystemSettings() {
   const failureMessage = 'Couldn’t open your phone’s settings. Open them from the home screen.';
-  return openOrExplain((linking) => linking.openSettings(), failureMessage);
+  return runLinkAction((linking) => linking.openSettings(), failureMessage);
 }

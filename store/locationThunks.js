@@ -77,7 +77,7 @@ export function locateTraveler() {
     let expectedArea = getState().search.area;
     let hasSearched = false;
 
-    function searchAround(position) {
+    function searchAroundPosition(position) {
       const { search, settings } = getState();
       if (search.area !== expectedArea) return;
       const movedMiles = hasSearched
@@ -91,7 +91,7 @@ export function locateTraveler() {
     }
 
     dispatch(deviceChanged({ locationStatus: 'locating' }));
-    const locationStatus = await dispatch(readPositions(searchAround));
+    const locationStatus = await dispatch(readPositions(searchAroundPosition));
     const isSuperseded = getState().search.area !== expectedArea;
     dispatch(deviceChanged({ locationStatus: isSuperseded ? 'idle' : locationStatus }));
     return locationStatus;

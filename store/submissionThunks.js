@@ -26,7 +26,7 @@ const TOASTS = {
 };
 
 /** Resolves to null once the state is stored, or to the reason why it is not. */
-function saveOrExplain() {
+function saveStateOrGetFailure() {
   return async (dispatch, getState, { saveState, isStorageReadable }) => {
     if (await saveState()) return null;
     return isStorageReadable() ? MESSAGES.storageFailed : MESSAGES.storageUnreadable;
@@ -34,7 +34,7 @@ function saveOrExplain() {
 }
 
 /** Saves and sends a submission. Resolves to null, or to the reason why it was not accepted. */
-function submit(station, fields) {
+function saveAndSendSubmission(station, fields) {
   return async (dispatch, getState, { createId, haptics }) => {
     const { settings, submissions } = getState();
     const draft = createSubmission({
@@ -50,7 +50,7 @@ function submit(station, fields) {
     }
 
     dispatch(submissionAdded(draft));
-    const storageFailure = await dispatch(saveOrExplain());
+    const storageFailure = await dispatch(saveStateOrGetFailure());
     if (storageFailure) {
       dispatch(submissionRemoved(draft.id));
       return storageFailure;
@@ -70,7 +70,7 @@ function submit(station, fields) {
 }
 
 export function submitReport(station, { type, note, seenOn, proposedPosition }) {
-  return submit(station, {
+  return saveAndSendSubmission(station, {
     kind: 'report',
     type,
     note,
@@ -83,7 +83,7 @@ export function submitReport(station, { type, note, seenOn, proposedPosition }) 
 export function confirmStation(station, seenAt = Date.now()) {
   return async (dispatch) => {
     const fields = { kind: 'confirmation', seenOn: toLocalDate(seenAt) };
-    const failureMessage = await dispatch(submit(station, fields));
+    const failureMessage = await dispatch(saveAndSendSubmission(station, fields));
     if (failureMessage) dispatch(toastShown(failureMessage));
   };
 }
@@ -103,7 +103,7 @@ export function retrySubmission(id) {
 export function withdrawSubmission(id) {
   return async (dispatch) => {
     dispatch(submissionChanged({ id, isWithdrawn: true }));
-    const storageFailure = await dispatch(saveOrExplain());
+    const storageFailure = await dispatch(saveStateOrGetFailure());
     if (storageFailure) {
       dispatch(submissionChanged({ id, isWithdrawn: false }));
       dispatch(toastShown(storageFailure));

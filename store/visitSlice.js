@@ -20,10 +20,10 @@ export const visitSlice = createSlice({
     },
     travelerReturned({ started }, { payload: now }) {
       const elapsedMs = started ? now - started.startedAt : 0;
-      const isLongEnough = elapsedMs >= MIN_VISIT_DURATION_MS;
+      const hasMinDuration = elapsedMs >= MIN_VISIT_DURATION_MS;
       return {
-        started: isLongEnough ? null : started,
-        due: isLongEnough && elapsedMs <= DAY_MS ? started : null,
+        started: hasMinDuration ? null : started,
+        due: hasMinDuration && elapsedMs <= DAY_MS ? started : null,
       };
     },
   },

@@ -10,7 +10,7 @@ import IconButton from '../IconButton';
 const BACKGROUND_FADE_RANGE = [40, 92];
 const TITLE_FADE_RANGE = [116, 140];
 
-const fadeIn = (scrollY, inputRange) =>
+const interpolateOpacity = (scrollY, inputRange) =>
   scrollY.interpolate({ inputRange, outputRange: [0, 1], extrapolate: 'clamp' });
 
 /** The back button over the map, which becomes a title bar as the page scrolls. */
@@ -20,7 +20,7 @@ export default function DetailBar({ title, scrollY }) {
   return (
     <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
       <Animated.View
-        style={[styles.background, { opacity: fadeIn(scrollY, BACKGROUND_FADE_RANGE) }]}
+        style={[styles.background, { opacity: interpolateOpacity(scrollY, BACKGROUND_FADE_RANGE) }]}
       />
       <IconButton
         icon="chevron-back"
@@ -30,7 +30,7 @@ export default function DetailBar({ title, scrollY }) {
       />
       <Animated.View
         aria-hidden
-        style={[styles.title, { opacity: fadeIn(scrollY, TITLE_FADE_RANGE) }]}
+        style={[styles.title, { opacity: interpolateOpacity(scrollY, TITLE_FADE_RANGE) }]}
       >
         <AppText variant="subheading" numberOfLines={1}>
           {title}

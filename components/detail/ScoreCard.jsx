@@ -53,7 +53,7 @@ export default function ScoreCard({ result }) {
     <Card>
       <View style={isLargeText ? styles.stackedHeader : styles.header}>
         <FillingRing reliability={reliability} />
-        <View style={[styles.verdict, !isLargeText && styles.flexible]}>
+        <View style={[styles.summary, !isLargeText && styles.flexible]}>
           <AppText variant="subheading">{formatLevel(reliability)}</AppText>
           <StatusRow
             reliability={reliability}
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   stackedHeader: { gap: spacing.sm },
   flexible: { flex: 1 },
-  verdict: { gap: spacing.xs },
+  summary: { gap: spacing.xs },
   factors: { gap: spacing.sm },
   factor: { flexDirection: 'row', gap: spacing.md },
 });

@@ -29,7 +29,8 @@ export default function StationMap({ width, selection }) {
   const { MapView } = useServices();
   const results = useSelector(selectResults);
   const position = useSelector(selectPosition);
-  const { mapRef, initialRegion, region, isPanned, handleRegionChange, centerOn } = useMapCamera();
+  const { mapRef, initialRegion, region, isPanned, handleRegionChange, centerOnPoint } =
+    useMapCamera();
   const [cardHeight, setCardHeight] = useState(0);
   const [mapHeight, setMapHeight] = useState(0);
 
@@ -42,12 +43,14 @@ export default function StationMap({ width, selection }) {
   const topPadding = insets.top + SEARCH_BAR_HEIGHT + (hasRoomForControls ? FILTER_ROW_HEIGHT : 0);
 
   const zoomToCluster = useCallback(
-    (cluster) => centerOn(cluster, getLonDelta(cluster.expansionZoom + 1, width)),
-    [centerOn, width],
+    (cluster) => centerOnPoint(cluster, getLonDelta(cluster.expansionZoom + 1, width)),
+    [centerOnPoint, width],
   );
 
   // The card could cover the pin, and a station chosen in the list may be off screen.
-  const revealSelection = useEffectEvent(() => centerOn(selectedResult.station, region.lonDelta));
+  const revealSelection = useEffectEvent(() =>
+    centerOnPoint(selectedResult.station, region.lonDelta),
+  );
   const selectedStationId = selectedResult?.station.id;
   useEffect(() => {
     if (selectedStationId && cardHeight > 0) revealSelection();

@@ -5,10 +5,15 @@ import ClusterPin from './ClusterPin';
 import StationPin from './StationPin';
 
 function StationMarkers({ results, zoom, selectedResult, onStationPress, onClusterPress }) {
-  const { loneResults, clusters } = useMemo(() => groupMarkers(results, zoom), [results, zoom]);
+  const { unclusteredResults, clusters } = useMemo(
+    () => groupMarkers(results, zoom),
+    [results, zoom],
+  );
   // The selected station keeps a pin of its own even while it is inside a cluster.
-  const isSelectionClustered = selectedResult && !loneResults.includes(selectedResult);
-  const pinnedResults = isSelectionClustered ? [...loneResults, selectedResult] : loneResults;
+  const isSelectionClustered = selectedResult && !unclusteredResults.includes(selectedResult);
+  const pinnedResults = isSelectionClustered
+    ? [...unclusteredResults, selectedResult]
+    : unclusteredResults;
 
   return (
     <>

@@ -12,7 +12,7 @@ function getCounterColor(characterCount) {
   return characterCount === MAX_NOTE_LENGTH ? colors.accent : colors.secondaryText;
 }
 
-/** Has no `maxLength`, which would count an emoji twice and cut pasted text without a word. */
+/** Has no `maxLength`, which would count an emoji twice and silently truncate pasted text. */
 export default function NoteField({ value, onChange, error, onFocus, onBlur }) {
   const characterCount = countCharacters(value);
   return (

@@ -38,7 +38,7 @@ const NOTICES = {
 
 const STATUSES_WITH_RECENT_PLACES = ['too_short', 'offline', 'busy'];
 
-export default function PlaceResults({ text, search: { status, places, retry }, onSelect }) {
+export default function PlaceResults({ text, search: { status, places, retrySearch }, onSelect }) {
   const recentPlaces = useSelector((state) => state.search.recentPlaces);
   const isOnline = useSelector((state) => state.device.isOnline);
 
@@ -51,7 +51,7 @@ export default function PlaceResults({ text, search: { status, places, retry }, 
 
   const hasFailed = status === 'offline' || status === 'busy';
   const actions =
-    hasFailed && isOnline ? [{ label: 'Try again', icon: 'refresh', onPress: retry }] : [];
+    hasFailed && isOnline ? [{ label: 'Try again', icon: 'refresh', onPress: retrySearch }] : [];
   const offeredPlaces = STATUSES_WITH_RECENT_PLACES.includes(status)
     ? filterPlaces(recentPlaces, text)
     : [];

@@ -14,7 +14,7 @@ from sqlalchemy import (
 )
 
 
-def inline(constant: str | float) -> ColumnElement[Any]:
+def inline_constant(constant: str | float) -> ColumnElement[Any]:
     """Write a constant of the source code into the SQL text. Never pass it a client's value.
 
     A search would otherwise spend more time binding its constants than its parameters.

@@ -12,13 +12,13 @@ export const mapColors = {
   minorLabel: colors.closed,
 };
 
-const paint = (featureType, elementType, color) => ({
+const createColorRule = (featureType, elementType, color) => ({
   featureType,
   elementType,
   stylers: [{ color }],
 });
 
-const hide = (featureType, elementType) => ({
+const createHiddenRule = (featureType, elementType) => ({
   featureType,
   elementType,
   stylers: [{ visibility: 'off' }],
@@ -26,19 +26,19 @@ const hide = (featureType, elementType) => ({
 
 /** Google Maps' JSON styling. Businesses and transit are hidden so that the pins stand out. */
 export const GOOGLE_MAP_STYLE = [
-  paint('all', 'geometry', mapColors.land),
-  paint('all', 'labels.text.fill', mapColors.minorLabel),
-  paint('all', 'labels.text.stroke', mapColors.land),
-  paint('administrative', 'geometry.stroke', mapColors.border),
-  paint('administrative.locality', 'labels.text.fill', mapColors.label),
-  paint('poi.park', 'geometry', mapColors.park),
-  paint('road', 'geometry.fill', mapColors.street),
-  paint('road.arterial', 'geometry.fill', mapColors.road),
-  paint('road.highway', 'geometry.fill', mapColors.highway),
-  paint('water', 'geometry', mapColors.water),
-  paint('water', 'labels.text.stroke', mapColors.water),
-  hide('administrative.land_parcel', 'all'),
-  hide('poi', 'labels.icon'),
-  hide('poi.business', 'all'),
-  hide('transit', 'all'),
+  createColorRule('all', 'geometry', mapColors.land),
+  createColorRule('all', 'labels.text.fill', mapColors.minorLabel),
+  createColorRule('all', 'labels.text.stroke', mapColors.land),
+  createColorRule('administrative', 'geometry.stroke', mapColors.border),
+  createColorRule('administrative.locality', 'labels.text.fill', mapColors.label),
+  createColorRule('poi.park', 'geometry', mapColors.park),
+  createColorRule('road', 'geometry.fill', mapColors.street),
+  createColorRule('road.arterial', 'geometry.fill', mapColors.road),
+  createColorRule('road.highway', 'geometry.fill', mapColors.highway),
+  createColorRule('water', 'geometry', mapColors.water),
+  createColorRule('water', 'labels.text.stroke', mapColors.water),
+  createHiddenRule('administrative.land_parcel', 'all'),
+  createHiddenRule('poi', 'labels.icon'),
+  createHiddenRule('poi.business', 'all'),
+  createHiddenRule('transit', 'all'),
 ];

@@ -18,5 +18,5 @@ test('overlapping pins form a cluster with the tone of its best station', () => 
 
 test('a cluster separates at its expansion zoom', () => {
   const [{ expansionZoom }] = groupMarkers(results, 9.5).clusters;
-  expect(groupMarkers(results, expansionZoom).loneResults).toHaveLength(3);
+  expect(groupMarkers(results, expansionZoom).unclusteredResults).toHaveLength(3);
 });

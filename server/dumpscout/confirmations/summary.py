@@ -6,7 +6,7 @@ from sqlalchemy import Select, SQLColumnExpression, exists, func, select
 
 from dumpscout.confirmations.models import ConfirmationRow
 from dumpscout.reports.models import ReportRow
-from dumpscout.sql import inline
+from dumpscout.sql import inline_constant
 
 COUNT_WINDOW_DAYS = 90
 CONTRADICTING_REPORT_TYPES = ("closed", "not_a_dump_station")
@@ -17,10 +17,12 @@ def select_confirmation_summary(station_id: SQLColumnExpression[str]) -> Select[
     is_contradicted = exists().where(
         ReportRow.station_id == ConfirmationRow.station_id,
         ReportRow.seen_on >= ConfirmationRow.seen_on,
-        ReportRow.state == inline("submitted"),
-        ReportRow.type.in_([inline(report_type) for report_type in CONTRADICTING_REPORT_TYPES]),
+        ReportRow.state == inline_constant("submitted"),
+        ReportRow.type.in_(
+            [inline_constant(report_type) for report_type in CONTRADICTING_REPORT_TYPES]
+        ),
     )
-    is_recent = ConfirmationRow.seen_on >= func.current_date() - inline(COUNT_WINDOW_DAYS)
+    is_recent = ConfirmationRow.seen_on >= func.current_date() - inline_constant(COUNT_WINDOW_DAYS)
     device_count = func.count(ConfirmationRow.device_id.distinct()).filter(is_recent)
     return (
         select(

@@ -25,20 +25,22 @@ def _format_rule(rule: Rule) -> str:
     dates = ", ".join(_format_date_range(date_range) for date_range in rule.dates)
     weekdays = _format_weekdays(rule.weekdays)
     times = ", ".join(_format_time_span(span) for span in rule.times)
-    days = _join(", ", dates, weekdays)
+    days = _join_parts(", ", dates, weekdays)
     comment = rule.comment and f"({rule.comment})"
 
     if rule.is_closed:
-        line = _join(" ", "closed", _join(", ", days, times), comment)
+        line = _join_parts(" ", "closed", _join_parts(", ", days, times), comment)
     elif times:
         if not days and rule.times != (ALL_DAY_SPAN,):
             weekdays = "daily"
-        doubt = "(unconfirmed)" if rule.modifier == "unknown" else None
-        line = _join(" ", _join(": ", dates, _join(", ", weekdays, times)), comment or doubt)
+        qualifier = "(unconfirmed)" if rule.modifier == "unknown" else None
+        line = _join_parts(
+            " ", _join_parts(": ", dates, _join_parts(", ", weekdays, times)), comment or qualifier
+        )
     elif rule.comment or rule.modifier == "unknown":
-        line = _join(": ", days, rule.comment or "hours not listed")
+        line = _join_parts(": ", days, rule.comment or "hours not listed")
     else:
-        line = _join(" ", "open", days)
+        line = _join_parts(" ", "open", days)
     return f"otherwise {line}" if rule.separator == "||" else line
 
 
@@ -99,5 +101,5 @@ def _format_time(time: str) -> str:
     return f"{clock_time} {'AM' if hour < 12 else 'PM'}"
 
 
-def _join(separator: str, *parts: str | None) -> str:
+def _join_parts(separator: str, *parts: str | None) -> str:
     return separator.join(part for part in parts if part)

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from dumpscout.reports.models import ReportRow
 from dumpscout.reports.schemas import PublicReport
-from dumpscout.sql import inline
+from dumpscout.sql import inline_constant
 
 REPORT_WINDOW_DAYS = 180
 MAX_REPORTS_PER_TYPE = 20
@@ -34,8 +34,8 @@ def select_report_entries(
         )
         .where(
             ReportRow.station_id == station_id,
-            ReportRow.state == inline("submitted"),
-            ReportRow.seen_on >= func.current_date() - inline(REPORT_WINDOW_DAYS),
+            ReportRow.state == inline_constant("submitted"),
+            ReportRow.seen_on >= func.current_date() - inline_constant(REPORT_WINDOW_DAYS),
         )
         .correlate_except(ReportRow)
         .subquery("recent")
@@ -46,7 +46,7 @@ def select_report_entries(
     newest_first = aggregate_order_by(entry, recent.c.seen_on.desc(), recent.c.created_at.desc())
     return (
         select(func.json_agg(newest_first, type_=JSON))
-        .where(recent.c.rank <= inline(MAX_REPORTS_PER_TYPE))
+        .where(recent.c.rank <= inline_constant(MAX_REPORTS_PER_TYPE))
         .scalar_subquery()
     )
 
